@@ -1,0 +1,18 @@
+import type { FileStorage } from '../services/FileStorage';
+import type { AppContext } from './AppContext';
+
+export function getPhotoPath(fileStorage: FileStorage, localUri: string): string {
+  return `${fileStorage.documentDirectory}/${localUri}`;
+}
+
+/** For files that no row refers to. A failure is logged, because the write itself is complete. */
+export async function deletePhotoFiles(
+  { fileStorage, crashReporter }: AppContext,
+  localUris: readonly string[],
+): Promise<void> {
+  for (const localUri of localUris) {
+    await fileStorage
+      .deletePath(getPhotoPath(fileStorage, localUri))
+      .catch(crashReporter.recordError);
+  }
+}

@@ -1,0 +1,31 @@
+export const errors = {
+  saveFailed: 'That couldn’t be saved, so nothing changed. Check your free storage and try again.',
+  tooLong: 'Use {{maxLength, number}} characters or fewer.',
+  invalidDate: 'Choose a date.',
+  futureDate: 'That day hasn’t come yet. Choose today or earlier.',
+  beforeStart: 'That’s before the cutting was taken ({{date}}).',
+  cuttingDeleted: 'This cutting has been deleted.',
+  finished: 'This cutting has already finished.',
+  noWaterSchedule: 'This cutting no longer needs water changes.',
+  premiumOnly: 'This needs Rootkin Premium.',
+  dateOrder: {
+    before: '{{refusal}} before {{event}} ({{date}}).',
+    after: '{{refusal}} after {{event}} ({{date}}).',
+    refusals: {
+      startDate: 'The start can’t be',
+      rootDate: 'Roots can’t appear',
+      pottedDate: 'It can’t be potted',
+      establishedDate: 'It can’t be established',
+      failedDate: 'It can’t fail',
+      transferredDate: 'It can’t be given away or sold',
+    },
+    events: {
+      startDate: 'the cutting was taken',
+      rootDate: 'roots appeared',
+      pottedDate: 'it was potted',
+      establishedDate: 'it was established',
+      failedDate: 'it failed',
+      transferredDate: 'it was given away or sold',
+    },
+  },
+} as const;
