@@ -1,0 +1,146 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PropagationWithPhoto } from '../../database/propagationRepository';
+import { calculateAgeInDays } from '../../domain/propagation';
+import { useCurrentDate } from '../hooks/useCurrentDate';
+import { METHOD_COLORS } from '../theme/colors';
+import { createThemedStyles } from '../theme/theme';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Picture } from '../ui/Picture';
+import { Touchable } from '../ui/Touchable';
+import { describeWaterDue, WaterDueBadge } from './WaterDueBadge';
+
+interface PropagationCardProps {
+  propagation: PropagationWithPhoto;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** When set, the card is a checkbox. */
+  isSelected?: boolean;
+  /** A button at the end of the card. */
+  action?: ReactNode;
+}
+
+export function PropagationCard({
+  propagation,
+  onPress,
+  onLongPress,
+  isSelected,
+  action,
+}: PropagationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = useCurrentDate();
+  const { nickname, species, method, stage, nextWaterDue } = propagation;
+  const hasFailed = propagation.outcome === 'failed';
+  const jarLabel = t('common.jarNumber', { jarNumber: propagation.jarNumber });
+  const summary = [
+    t(`propagation.methods.${method}`),
+    t('common.dayNumber', { day: calculateAgeInDays(propagation, today) }),
+    propagation.location,
+  ].filter((part) => part !== null);
+  const stateLabels = [
+    t(`propagation.stages.${stage}`),
+    hasFailed ? t('propagation.failed') : null,
+    propagation.transferredDate && t('propagation.transferred'),
+  ].filter((label) => label !== null);
+  const dueLabels = nextWaterDue ? [describeWaterDue(nextWaterDue, today).label] : [];
+
+  return (
+    <Card
+      tintColor={hasFailed ? undefined : METHOD_COLORS[method]}
+      isMuted={hasFailed}
+      style={styles.card}
+    >
+      <Touchable
+        testID="propagation-card"
+        role={isSelected === undefined ? 'button' : 'checkbox'}
+        aria-checked={isSelected}
+        aria-label={[nickname, jarLabel, species, ...summary, ...stateLabels, ...dueLabels].join(
+          ', ',
+        )}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.body}
+      >
+        <Picture
+          photoUri={propagation.photoUri}
+          illustration={propagation}
+          style={styles.thumbnail}
+        />
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+              {nickname}
+            </AppText>
+            <AppText variant="badge" color="secondaryText">
+              {jarLabel}
+            </AppText>
+          </View>
+          <AppText variant="detail" color="secondaryText" isItalic numberOfLines={1}>
+            {species}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {summary.join(' · ')}
+          </AppText>
+          <View style={styles.badges}>
+            {stateLabels.map((label) => (
+              <Badge key={label} label={label} />
+            ))}
+            {nextWaterDue && <WaterDueBadge nextWaterDue={nextWaterDue} />}
+          </View>
+        </View>
+        {isSelected !== undefined && (
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'accent' : 'secondaryText'}
+            size={26}
+          />
+        )}
+      </Touchable>
+      {action}
+      {isSelected && <View style={styles.selectionOutline} />}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: 0,
+    paddingRight: SPACING.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: 9,
+    paddingRight: 0,
+  },
+  thumbnail: { width: 80, height: 80, borderRadius: 20 },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  title: { flexShrink: 1 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+  selectionOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+}));

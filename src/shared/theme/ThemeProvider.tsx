@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { type ColorScheme, type Theme, ThemeContext, THEMES } from './theme';
+
+interface ThemeProviderProps {
+  colorScheme: ColorScheme;
+  children: ReactNode;
+}
+
+function buildPaperTheme({ colorScheme, colors }: Theme, isMotionReduced: boolean): MD3Theme {
+  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const inverseColors = THEMES[colorScheme === 'dark' ? 'light' : 'dark'].colors;
+  return {
+    ...baseTheme,
+    animation: { scale: isMotionReduced ? 0 : 1 },
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      surface: colors.sheet,
+      surfaceVariant: colors.track,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondaryText,
+      inverseSurface: inverseColors.sheet,
+      inverseOnSurface: inverseColors.text,
+      inversePrimary: inverseColors.accent,
+      error: colors.dangerText,
+      backdrop: colors.backdrop,
+    },
+  };
+}
+
+export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): ReactNode {
+  const theme = THEMES[colorScheme];
+  const isMotionReduced = useReducedMotion();
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <PaperThemeProvider theme={buildPaperTheme(theme, isMotionReduced)}>
+        {children}
+      </PaperThemeProvider>
+    </ThemeContext>
+  );
+}

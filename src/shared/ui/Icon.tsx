@@ -1,0 +1,20 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type { ReactNode } from 'react';
+import { type ColorName, useTheme } from '../theme/theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

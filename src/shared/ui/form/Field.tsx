@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/theme';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" style={styles.text}>
+        {label}
+      </AppText>
+      {children}
+      {error !== undefined && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="detail"
+          color="dangerText"
+          style={styles.text}
+        >
+          {error}
+        </AppText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" color="secondaryText" style={styles.text}>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** `control` and its states are the box that every kind of field draws. */
+export const useFieldStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  text: { paddingHorizontal: SPACING.xs },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.dangerText },
+  value: { flex: 1 },
+}));
