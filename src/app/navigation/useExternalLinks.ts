@@ -1,0 +1,59 @@
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import type { AppContext } from '../../commands/AppContext';
+import { findPropagation } from '../../database/propagationRepository';
+import { useAppContext } from '../../shared/hooks/useAppContext';
+import type { StackParamList } from '../../shared/routes';
+import { type LinkTarget, parseDeepLink } from './deepLinks';
+
+type RootNavigation = NavigationContainerRef<StackParamList>;
+
+async function openTarget(
+  { database }: AppContext,
+  navigation: RootNavigation,
+  target: LinkTarget,
+): Promise<void> {
+  if (target.screen === 'paywall') {
+    navigation.navigate('Paywall');
+  } else if (
+    target.screen === 'propagation' &&
+    (await findPropagation(database, target.propagationId))
+  ) {
+    // `navigate` would reuse an open Detail screen, and with it any sheet for another propagation.
+    navigation.dispatch(
+      StackActions.push('PropagationDetail', { propagationId: target.propagationId }),
+    );
+  } else {
+    navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  }
+}
+
+/** Opens the screen for a tapped reminder or widget, on a cold start too. */
+export function useExternalLinks(navigation: RootNavigation, isNavigationReady: boolean): void {
+  const context = useAppContext();
+
+  useEffect(() => {
+    if (!isNavigationReady) {
+      return undefined;
+    }
+    const { recordError } = context.crashReporter;
+
+    function openUrl(url: string | null): void {
+      const target = parseDeepLink(url ?? '');
+      if (target) {
+        openTarget(context, navigation, target).catch(recordError);
+      }
+    }
+
+    Linking.getInitialURL().then(openUrl, recordError);
+    const urlSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
+    const unsubscribeFromPresses = context.reminders.subscribeToPresses((propagationId) => {
+      openTarget(context, navigation, { screen: 'propagation', propagationId }).catch(recordError);
+    });
+    return () => {
+      urlSubscription.remove();
+      unsubscribeFromPresses();
+    };
+  }, [context, navigation, isNavigationReady]);
+}

@@ -1,0 +1,57 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import {
+  type ShowSnackbar,
+  type SnackbarAction,
+  SnackbarContext,
+} from '../../shared/hooks/useSnackbar';
+import { RADIUS, SPACING } from '../../shared/theme/tokens';
+
+const DURATION_MILLISECONDS = 6000;
+/** Clears the tab bar and a form's submit bar. */
+const BOTTOM_OFFSET = 76;
+
+interface SnackbarMessage {
+  sequenceNumber: number;
+  text: string;
+  action: SnackbarAction | undefined;
+}
+
+/** Shows one message at a time; a new one replaces the current one. */
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+  const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
+    setMessage((previous) => ({
+      sequenceNumber: (previous?.sequenceNumber ?? 0) + 1,
+      text,
+      action,
+    }));
+  }, []);
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message.sequenceNumber}
+          visible
+          duration={DURATION_MILLISECONDS}
+          action={message.action && { ...message.action, contentStyle: styles.action }}
+          onDismiss={() => setMessage((current) => (current === message ? null : current))}
+          wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+          style={styles.snackbar}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
+  action: { minHeight: 44 },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NewerDatabaseError } from '../../database/openMigratedConnection';
+import { Button } from '../../shared/ui/Button';
+import { Screen } from '../../shared/ui/Screen';
+import { MessageState } from '../../shared/ui/states/MessageState';
+
+interface DatabaseErrorScreenProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const cause = error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed';
+  return (
+    <Screen>
+      <MessageState
+        icon="database-alert-outline"
+        title={t(`app.${cause}.title`)}
+        message={t(`app.${cause}.message`)}
+      >
+        <Button label={t('common.tryAgain')} onPress={onRetry} />
+      </MessageState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { useSettings } from '../../shared/hooks/useSettings';
+import { ThemeProvider } from '../../shared/theme/ThemeProvider';
+import { AppNavigation } from '../navigation/AppNavigation';
+import { SnackbarProvider } from '../providers/SnackbarProvider';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { LaunchScreen } from './LaunchScreen';
+
+/** Reading the settings opens the database; its result selects the theme and the first screen. */
+export function Startup(): ReactNode {
+  const settings = useSettings();
+  const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const { appearance } = settings.data ?? DEFAULT_SETTINGS;
+
+  function renderContent(): ReactNode {
+    if (settings.data) {
+      return <AppNavigation />;
+    }
+    if (settings.error) {
+      return <DatabaseErrorScreen error={settings.error} onRetry={() => void settings.refetch()} />;
+    }
+    return <LaunchScreen />;
+  }
+
+  return (
+    <ThemeProvider colorScheme={appearance === 'system' ? systemColorScheme : appearance}>
+      <SnackbarProvider>{renderContent()}</SnackbarProvider>
+    </ThemeProvider>
+  );
+}
