@@ -1,1 +1,6 @@
-export const home = {} as const;
+export const home = {
+  location: {
+    label: 'Location',
+    placeholder: 'A windowsill, shelf or room',
+  },
+} as const;
