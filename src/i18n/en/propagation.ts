@@ -20,6 +20,12 @@ export const propagation = {
     no_growth: 'No growth',
     other: 'Other',
   },
+  failure: {
+    message: 'Reminders stop and the history stays. A failed cutting can be reopened at any time.',
+    reason: 'What went wrong? (optional)',
+    date: 'When did it happen?',
+    confirm: 'Mark as failed',
+  },
   failed: 'Failed',
   transferred: 'Given away or sold',
   overdue_one: '{{count}} day overdue',
