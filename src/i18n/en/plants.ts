@@ -1,1 +1,81 @@
-export const plants = {} as const;
+export const plants = {
+  title: 'Plants',
+  add: 'Add a plant',
+  search: 'Search plants',
+  searchPlaceholder: 'Name or species',
+  closeSearch: 'Close search',
+  noCuttings: 'No cuttings',
+  empty: {
+    title: 'No plants yet',
+    message: 'Add the plants you take cuttings from, and watch each one’s family tree grow.',
+  },
+  noMatch: {
+    title: 'No plants match',
+    message: 'Check the spelling, or try part of a name or species.',
+    showAll: 'Show all plants',
+  },
+  deleted: {
+    title: 'This plant is gone',
+    message: 'It has been deleted from your records.',
+  },
+  form: {
+    addTitle: 'New plant',
+    editTitle: 'Edit plant',
+    name: 'Name',
+    namePlaceholder: 'Such as Hall pothos',
+    save: 'Save plant',
+    photoNotSaved: 'The plant is saved, but the new photo couldn’t be. Edit the plant to try again.',
+  },
+  parent: {
+    label: 'Parent plant',
+    none: 'No parent',
+    create: 'New plant',
+    createHint: 'You can add its photo later, in Plants.',
+    empty: 'Add the plant this cutting came from, and it starts a family tree.',
+    noMatch: 'No plants match. Choose New plant to add it.',
+  },
+  page: {
+    title: 'Plant',
+    segments: { tree: 'Family tree', cuttings: 'Cuttings' },
+    generations: 'Generations',
+    descendants: 'Descendants',
+    count: '{{count, number}}',
+    history: 'Its history',
+    historyValue: 'Cutting #{{jarNumber}}',
+    takeCutting: 'Take a cutting',
+    noCuttings: {
+      title: 'No cuttings yet',
+      message: 'Take a cutting from this plant, and it will appear here.',
+    },
+  },
+  tree: {
+    thisPlant: 'This plant',
+    promoted: 'Now a plant',
+    transferred: 'Given or sold',
+    position: 'generation {{generation}}, from {{parentName}}',
+    expand_one: 'Show {{count}} cutting of {{name}}',
+    expand_other: 'Show {{count, number}} cuttings of {{name}}',
+    collapse: 'Hide the cuttings of {{name}}',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    recenter: 'Back to this plant',
+    pan: { left: 'Move left', right: 'Move right', up: 'Move up', down: 'Move down' },
+  },
+  deletion: {
+    action: 'Delete plant',
+    title: 'Delete {{name}}?',
+    message_zero: 'It has no cuttings to unlink. This can’t be undone.',
+    message_one:
+      'Its {{count}} cutting will be unlinked, and will stay in your records. This can’t be undone.',
+    message_other:
+      'Its {{count, number}} cuttings will be unlinked, and will stay in your records. This can’t be undone.',
+    done: 'Plant deleted',
+  },
+  errors: {
+    nameRequired: 'Give the plant a name.',
+    deleted: 'This plant has been deleted.',
+    parentDeleted: 'That plant has been deleted. Choose another, or No parent.',
+    parentIsDescendant: 'That plant grew from this cutting, so it can’t be its parent.',
+    notEstablished: 'A cutting can become a plant once it’s established.',
+  },
+} as const;
