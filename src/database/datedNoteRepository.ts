@@ -1,0 +1,30 @@
+import type { DatedNote } from '../domain/propagationEvents';
+import { insertRows, updateRow } from './rowStatements';
+import type { SqlExecutor } from './SqlExecutor';
+
+export function findDatedNote(executor: SqlExecutor, id: string): Promise<DatedNote | null> {
+  return executor.selectFirstRow('SELECT * FROM datedNotes WHERE id = ?', [id]);
+}
+
+/** Newest first. */
+export function listDatedNotes(executor: SqlExecutor, propagationId: string): Promise<DatedNote[]> {
+  return executor.selectRows(
+    'SELECT * FROM datedNotes WHERE propagationId = ? ORDER BY date DESC, at DESC, rowid DESC',
+    [propagationId],
+  );
+}
+
+export function insertDatedNotes(
+  executor: SqlExecutor,
+  notes: readonly DatedNote[],
+): Promise<void> {
+  return insertRows(executor, 'datedNotes', notes);
+}
+
+export function updateDatedNote(executor: SqlExecutor, note: DatedNote): Promise<void> {
+  return updateRow(executor, 'datedNotes', note);
+}
+
+export function deleteDatedNoteRow(executor: SqlExecutor, id: string): Promise<void> {
+  return executor.executeStatement('DELETE FROM datedNotes WHERE id = ?', [id]);
+}
