@@ -16,3 +16,11 @@ export async function deletePhotoFiles(
       .catch(crashReporter.recordError);
   }
 }
+
+/** For the output of the picker or the resizer. A failure is logged. */
+export function deleteTemporaryFile(
+  { fileStorage, crashReporter }: AppContext,
+  path: string,
+): Promise<void> {
+  return fileStorage.deletePath(path).catch(crashReporter.recordError);
+}

@@ -1,6 +1,10 @@
 import type { Photo } from '../domain/photo';
-import { insertRows } from './rowStatements';
+import { insertRows, updateRow } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
+
+export function findPhoto(executor: SqlExecutor, id: string): Promise<Photo | null> {
+  return executor.selectFirstRow('SELECT * FROM photos WHERE id = ?', [id]);
+}
 
 /** Newest first. */
 export function listPropagationPhotos(
@@ -14,6 +18,23 @@ export function listPropagationPhotos(
   );
 }
 
+export function countPropagationPhotos(
+  executor: SqlExecutor,
+  propagationId: string,
+): Promise<number> {
+  return executor.selectCount('SELECT count(*) AS count FROM photos WHERE propagationId = ?', [
+    propagationId,
+  ]);
+}
+
 export function insertPhotos(executor: SqlExecutor, photos: readonly Photo[]): Promise<void> {
   return insertRows(executor, 'photos', photos);
+}
+
+export function updatePhoto(executor: SqlExecutor, photo: Photo): Promise<void> {
+  return updateRow(executor, 'photos', photo);
+}
+
+export function deletePhotoRow(executor: SqlExecutor, id: string): Promise<void> {
+  return executor.executeStatement('DELETE FROM photos WHERE id = ?', [id]);
 }
