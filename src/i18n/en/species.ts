@@ -1,1 +1,8 @@
-export const species = {} as const;
+export const species = {
+  label: 'Species',
+  placeholder: 'Pothos, basil, hoya…',
+  suggestions: 'Suggestions',
+  alsoCalled: 'Also called {{name}}',
+  usedBefore: 'You’ve grown this',
+  keepText: 'Keep “{{text}}” as typed',
+} as const;

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns `value` once it has not changed for `delayMilliseconds`, and the earlier one until then. */
+export function useDebouncedValue<Value>(value: Value, delayMilliseconds: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMilliseconds);
+    return () => clearTimeout(timer);
+  }, [value, delayMilliseconds]);
+
+  return debouncedValue;
+}

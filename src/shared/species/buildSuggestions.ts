@@ -1,0 +1,74 @@
+import type { UsedSpecies } from '../../database/speciesQueries';
+import { normalizeText } from '../../domain/text';
+import type { SpeciesMatch } from '../../species/searchSpecies';
+import { findSpeciesByName } from '../../species/speciesCatalog';
+
+/** As many rows as fit between the field and the keyboard. */
+const MAX_SUGGESTION_COUNT = 5;
+const MAX_USED_SUGGESTION_COUNT = 3;
+
+export interface Suggestion extends UsedSpecies {
+  /** Null when the plant is known only by `species`. */
+  commonName: string | null;
+  /** The name that matched the query, when it is neither `commonName` nor `species`. */
+  otherName: string | null;
+  isUsedBefore: boolean;
+}
+
+function createListSuggestion(match: SpeciesMatch, isUsedBefore: boolean): Suggestion {
+  const { id, scientificName, commonNames, matchedName } = match;
+  const [commonName] = commonNames;
+  return {
+    species: scientificName,
+    speciesKey: id,
+    commonName: commonName === scientificName ? null : commonName,
+    otherName: [commonName, scientificName].includes(matchedName) ? null : matchedName,
+    isUsedBefore,
+  };
+}
+
+function createFreeTextSuggestion({ species }: UsedSpecies): Suggestion {
+  return { species, speciesKey: null, commonName: null, otherName: null, isUsedBefore: true };
+}
+
+function resolveSpeciesKey({ species, speciesKey }: UsedSpecies): number | null {
+  return speciesKey ?? findSpeciesByName(species)?.id ?? null;
+}
+
+function containsEveryWord(text: string, query: string): boolean {
+  const normalizedText = normalizeText(text);
+  return normalizeText(query)
+    .split(' ')
+    .every((word) => normalizedText.includes(word));
+}
+
+function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
+  const keys = suggestions.map(({ species }) => normalizeText(species));
+  return suggestions.filter(({ species }, index) => keys.indexOf(normalizeText(species)) === index);
+}
+
+/** Orders the entry that `query` names exactly, then the user's own species, then the rest. */
+export function buildSuggestions(
+  query: string,
+  matches: readonly SpeciesMatch[],
+  usedSpecies: readonly UsedSpecies[],
+): Suggestion[] {
+  const usedKeys = new Set(usedSpecies.map(resolveSpeciesKey));
+  const listSuggestions = matches.map((match) =>
+    createListSuggestion(match, usedKeys.has(match.id)),
+  );
+  const freeTextSuggestions = usedSpecies
+    .filter((used) => resolveSpeciesKey(used) === null && containsEveryWord(used.species, query))
+    .map(createFreeTextSuggestion);
+  const usedSuggestions = removeDuplicates([
+    ...listSuggestions.filter(({ isUsedBefore }) => isUsedBefore),
+    ...freeTextSuggestions,
+  ]);
+  const exactKey = findSpeciesByName(query)?.id;
+
+  return removeDuplicates([
+    ...listSuggestions.filter(({ speciesKey }) => speciesKey === exactKey),
+    ...usedSuggestions.slice(0, MAX_USED_SUGGESTION_COUNT),
+    ...listSuggestions,
+  ]).slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,28 @@
+import type { SpeciesRow } from '../SpeciesRow';
+
+export const AROIDS: readonly SpeciesRow[] = [
+  [1001, 'Epipremnum aureum', ['Pothos', 'Golden pothos', 'Devil’s ivy', 'Devil’s vine', 'Money plant', 'Ceylon creeper', 'Hawaiian pothos'], ['Scindapsus aureus', 'Pothos aureus', 'Rhaphidophora aurea']],
+  [1002, 'Epipremnum aureum ‘Marble Queen’', ['Marble Queen pothos']],
+  [1003, 'Epipremnum aureum ‘Neon’', ['Neon pothos']],
+  [1004, 'Epipremnum aureum ‘N’Joy’', ['N’Joy pothos']],
+  [1005, 'Epipremnum aureum ‘Pearls and Jade’', ['Pearls and Jade pothos']],
+  [1006, 'Epipremnum aureum ‘Manjula’', ['Manjula pothos', 'Happy Leaf pothos']],
+  [1007, 'Epipremnum aureum ‘Jade’', ['Jade pothos', 'Green pothos']],
+  [1008, 'Epipremnum aureum ‘Snow Queen’', ['Snow Queen pothos']],
+  [1009, 'Epipremnum aureum ‘Global Green’', ['Global Green pothos']],
+  [1010, 'Epipremnum aureum ‘Jessenia’', ['Jessenia pothos']],
+  [1011, 'Epipremnum aureum ‘Harlequin’', ['Harlequin pothos']],
+  [1012, 'Epipremnum aureum ‘Shangri La’', ['Shangri La pothos', 'Sleeping pothos']],
+  [1013, 'Epipremnum aureum ‘Lemon Meringue’', ['Lemon Meringue pothos']],
+  [1014, 'Epipremnum pinnatum', ['Dragon tail plant', 'Centipede tongavine']],
+  [1015, 'Epipremnum pinnatum ‘Cebu Blue’', ['Cebu Blue pothos']],
+  [1016, 'Epipremnum pinnatum ‘Baltic Blue’', ['Baltic Blue pothos']],
+  [1017, 'Epipremnum pinnatum ‘Albo Variegata’', ['Epipremnum albo', 'Albo pothos']],
+  [1018, 'Epipremnum pinnatum ‘Skeleton Key’', ['Skeleton Key pothos']],
+  [1019, 'Epipremnum amplissimum', ['Silver streak pothos']],
+  [1020, 'Monstera deliciosa', ['Monstera', 'Swiss cheese plant', 'Cheese plant', 'Split-leaf philodendron', 'Fruit salad plant', 'Mexican breadfruit'], ['Monstera borsigiana', 'Philodendron pertusum']],
+  [1021, 'Monstera deliciosa ‘Thai Constellation’', ['Monstera Thai Constellation', 'Thai con']],
+  [1022, 'Monstera deliciosa ‘Albo Variegata’', ['Monstera albo', 'Variegated monstera', 'Albo'], ['Monstera borsigiana ‘Albo Variegata’']],
+  [1023, 'Monstera deliciosa ‘Aurea’', ['Monstera aurea', 'Monstera marmorata']],
+  [1024, 'Monstera adansonii', ['Swiss cheese vine', 'Monkey mask', 'Five holes plant', 'Adanson’s monstera'], ['Monstera friedrichsthalii']],
+];

@@ -1,0 +1,82 @@
+import { normalizeText } from '../domain/text';
+import { POPULAR_SPECIES } from './popularSpecies';
+import type { SpeciesRow } from './SpeciesRow';
+import { SPECIES_ROWS } from './speciesRows';
+
+export interface SpeciesEntry {
+  /** Permanent: records store it as `speciesKey`. */
+  id: number;
+  scientificName: string;
+  /** The first is the everyday name, which is the scientific name for a plant with no other. */
+  commonNames: readonly [string, ...string[]];
+  formerNames: readonly string[];
+}
+
+let entries: readonly SpeciesEntry[] | undefined;
+let entriesById: Map<number, SpeciesEntry> | undefined;
+const nameMapsByInitial = new Map<string, Map<string, SpeciesEntry>>();
+
+function createEntry([id, scientificName, commonNames, formerNames]: SpeciesRow): SpeciesEntry {
+  return {
+    id,
+    scientificName,
+    commonNames: commonNames ?? [scientificName],
+    formerNames: formerNames ?? [],
+  };
+}
+
+export function isPopularSpecies(entry: SpeciesEntry): boolean {
+  return POPULAR_SPECIES.has(entry.scientificName);
+}
+
+/** Returns every entry in order of precedence: the popular ones, then the rest, in list order. */
+export function listSpecies(): readonly SpeciesEntry[] {
+  if (!entries) {
+    const listedEntries = SPECIES_ROWS.map(createEntry);
+    entries = [
+      ...listedEntries.filter(isPopularSpecies),
+      ...listedEntries.filter((entry) => !isPopularSpecies(entry)),
+    ];
+  }
+  return entries;
+}
+
+export function listSpeciesNames(entry: SpeciesEntry): string[] {
+  return [...entry.commonNames, entry.scientificName, ...entry.formerNames];
+}
+
+export function findSpeciesById(id: number): SpeciesEntry | null {
+  entriesById ??= new Map(listSpecies().map((entry) => [entry.id, entry]));
+  return entriesById.get(id) ?? null;
+}
+
+/** Maps only the names that start with `initial`: normalizing every name would delay a save. */
+function buildNameMap(initial: string): Map<string, SpeciesEntry> {
+  const everydayNames = new Map<string, SpeciesEntry>();
+  const otherNames = new Map<string, SpeciesEntry>();
+  for (const entry of listSpecies()) {
+    for (const name of listSpeciesNames(entry)) {
+      if (name.startsWith(initial)) {
+        const names = name === entry.commonNames[0] ? everydayNames : otherNames;
+        const key = normalizeText(name);
+        names.set(key, names.get(key) ?? entry);
+      }
+    }
+  }
+  return new Map([...otherNames, ...everydayNames]);
+}
+
+/**
+ * Finds the entry with a name equal to `text` after normalization. A shared name resolves to the
+ * entry that has it as its everyday name, or else to the first in order of precedence.
+ */
+export function findSpeciesByName(text: string): SpeciesEntry | null {
+  const key = normalizeText(text);
+  if (key === '') {
+    return null;
+  }
+  const initial = key.charAt(0).toUpperCase();
+  const nameMap = nameMapsByInitial.get(initial) ?? buildNameMap(initial);
+  nameMapsByInitial.set(initial, nameMap);
+  return nameMap.get(key) ?? null;
+}
