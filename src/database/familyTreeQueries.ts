@@ -1,3 +1,5 @@
+import type { PlantSummary } from '../domain/plant';
+import { listPlantSummaries } from './plantRepository';
 import type { SqlExecutor } from './SqlExecutor';
 
 /**
@@ -25,4 +27,17 @@ export async function listDescendantPlantIds(
     [propagationId],
   );
   return rows.map((row) => row.plantId);
+}
+
+/** Every plant that can be the propagation's parent without making a cycle. */
+export async function listParentCandidates(
+  executor: SqlExecutor,
+  propagationId?: string,
+): Promise<PlantSummary[]> {
+  const plants = await listPlantSummaries(executor);
+  if (propagationId === undefined) {
+    return plants;
+  }
+  const descendantIds = new Set(await listDescendantPlantIds(executor, propagationId));
+  return plants.filter((plant) => !descendantIds.has(plant.id));
 }

@@ -1,0 +1,86 @@
+import {
+  deletePlantPhotoRows,
+  findPlant,
+  insertPlants,
+  updatePlant,
+} from '../../database/plantRepository';
+import type { Plant } from '../../domain/plant';
+import { t } from '../../i18n/i18n';
+import type { PickedPhoto } from '../../services/PhotoPicker';
+import type { AppContext } from '../AppContext';
+import { createId } from '../createId';
+import { getCurrentTimestamp } from '../currentTime';
+import { convertEmptyToNull, parseInput } from '../inputSchemas';
+import { deletePhotoFiles } from '../photoFiles';
+import { storePickedPhoto } from '../photos/photoStorage';
+import { UserFacingError } from '../UserFacingError';
+import { type PlantFields, plantFieldsSchema } from './plantFields';
+import { attachPhoto, catchPhotoError, commitPlantWrite } from './plantPhoto';
+
+export interface PlantInput extends PlantFields {
+  /** Undefined keeps the stored photo, and null removes it. */
+  pickedPhoto?: PickedPhoto | null;
+}
+
+export interface SavePlantResult {
+  plant: Plant;
+  /** `pickedPhoto` could not be stored. Everything else was saved. */
+  hasPhotoFailed: boolean;
+}
+
+function parsePlantFields(input: PlantInput): Pick<Plant, 'name' | 'species' | 'speciesKey'> {
+  const { name, species, speciesKey } = parseInput(plantFieldsSchema, input);
+  return { name, species: convertEmptyToNull(species), speciesKey };
+}
+
+export async function createPlant(
+  context: AppContext,
+  input: PlantInput,
+): Promise<SavePlantResult> {
+  const { pickedPhoto = null } = input;
+  const newPlant: Plant = {
+    id: createId(),
+    ...parsePlantFields(input),
+    photoId: null,
+    originPropagationId: null,
+    createdAt: getCurrentTimestamp(context.clock),
+  };
+  const owner = { plantId: newPlant.id };
+  const photo =
+    pickedPhoto && (await catchPhotoError(context, storePickedPhoto(context, pickedPhoto, owner)));
+
+  const plant = await commitPlantWrite(context, photo, async (transaction) => {
+    await insertPlants(transaction, [newPlant]);
+    return attachPhoto(transaction, newPlant, photo);
+  });
+  return { plant, hasPhotoFailed: pickedPhoto !== null && photo === null };
+}
+
+/** The stored photo remains when its replacement cannot be stored. */
+export async function editPlant(
+  context: AppContext,
+  input: PlantInput & { plantId: string },
+): Promise<SavePlantResult> {
+  const { plantId, pickedPhoto = null } = input;
+  const fields = parsePlantFields(input);
+  const photo =
+    pickedPhoto &&
+    (await catchPhotoError(context, storePickedPhoto(context, pickedPhoto, { plantId })));
+  const keepsStoredPhoto = photo === null && input.pickedPhoto !== null;
+
+  let obsoletePhotoUris: string[] = [];
+  const plant = await commitPlantWrite(context, photo, async (transaction) => {
+    const stored = await findPlant(transaction, plantId);
+    if (!stored) {
+      throw new UserFacingError(`plant ${plantId} does not exist`, t('plants.errors.deleted'));
+    }
+    const updated = { ...stored, ...fields, photoId: keepsStoredPhoto ? stored.photoId : null };
+    await updatePlant(transaction, updated);
+    if (!keepsStoredPhoto) {
+      obsoletePhotoUris = await deletePlantPhotoRows(transaction, plantId);
+    }
+    return attachPhoto(transaction, updated, photo);
+  });
+  await deletePhotoFiles(context, obsoletePhotoUris);
+  return { plant, hasPhotoFailed: pickedPhoto !== null && photo === null };
+}
