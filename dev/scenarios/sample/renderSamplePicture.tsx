@@ -5,7 +5,7 @@ import { AirLayer, Cup, Jar, Pot } from '../../../src/shared/illustrations/conta
 import { Foliage } from '../../../src/shared/illustrations/Foliage';
 import { Roots } from '../../../src/shared/illustrations/Roots';
 
-export const SAMPLE_PICTURE_SIZE = { width: 810, height: 1080 };
+export const SAMPLE_PICTURE_SIZE = { width: 720, height: 960 };
 
 /** The view through the window: the sky from top to bottom, and the colour of the light. */
 const BACKDROPS = [

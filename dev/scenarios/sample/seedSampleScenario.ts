@@ -105,7 +105,7 @@ async function seedTimelinePhotos(
   sample: SamplePropagation,
   { id: propagationId, startDate, jarNumber }: Propagation,
 ): Promise<void> {
-  for (const { day, caption = null } of sample.photos ?? []) {
+  for (const [index, { day, caption = null }] of (sample.photos ?? []).entries()) {
     await seedPhoto(
       context,
       {
@@ -114,7 +114,7 @@ async function seedTimelinePhotos(
         takenDate: addCalendarDays(startDate, day),
         caption,
       },
-      await renderSamplePicture(buildScene(sample, day, jarNumber)),
+      await renderSamplePicture(buildScene(sample, day, jarNumber + index)),
     );
   }
 }
