@@ -1,6 +1,11 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { WaterLog } from '../domain/propagationEvents';
-import { insertRows } from './rowStatements';
+import {
+  createPlaceholders,
+  insertRows,
+  MAX_PARAMETER_COUNT,
+  splitIntoChunks,
+} from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
 export function findWaterLogOnDate(
@@ -28,6 +33,14 @@ export function insertWaterLogs(executor: SqlExecutor, logs: readonly WaterLog[]
   return insertRows(executor, 'waterLogs', logs);
 }
 
-export function deleteWaterLogRow(executor: SqlExecutor, id: string): Promise<void> {
-  return executor.executeStatement('DELETE FROM waterLogs WHERE id = ?', [id]);
+export async function deleteWaterLogRows(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(ids, MAX_PARAMETER_COUNT)) {
+    await executor.executeStatement(
+      `DELETE FROM waterLogs WHERE id IN (${createPlaceholders(chunk.length)})`,
+      chunk,
+    );
+  }
 }

@@ -1,15 +1,17 @@
+import {
+  listPropagationsWithLatestLogDate,
+  updatePropagationColumns,
+} from '../../database/bulkPropagationStatements';
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import {
-  deleteWaterLogRow,
-  findLatestWaterLog,
+  deleteWaterLogRows,
   findWaterLogOnDate,
   insertWaterLogs,
 } from '../../database/waterLogRepository';
-import { findPropagation } from '../../database/propagationRepository';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Propagation } from '../../domain/propagation';
 import type { WaterLog } from '../../domain/propagationEvents';
-import { hasWaterSchedule } from '../../domain/waterSchedule';
+import { calculateNextWaterDue, hasWaterSchedule } from '../../domain/waterSchedule';
 import { t } from '../../i18n/i18n';
 import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
@@ -17,7 +19,7 @@ import { createId } from '../createId';
 import { getCurrentDate, getCurrentTimestamp } from '../currentTime';
 import { UserFacingError } from '../UserFacingError';
 import { assertValidEventDate } from './dateAssertions';
-import { commitPropagationWrite, savePropagation } from './savePropagation';
+import { commitPropagationWrite } from './savePropagation';
 
 interface WaterChangeInput {
   propagationId: string;
@@ -25,15 +27,37 @@ interface WaterChangeInput {
   date?: CalendarDate;
 }
 
-async function updateLastWaterChange(
+/** Derives `lastWaterChange` and `nextWaterDue` from the stored logs. */
+async function recalculateWaterDates(
   context: AppContext,
   transaction: SqlExecutor,
-  propagation: Propagation,
+  propagationIds: readonly string[],
 ): Promise<void> {
-  const latestLog = await findLatestWaterLog(transaction, propagation.id);
-  await savePropagation(context, transaction, propagation, {
-    lastWaterChange: latestLog?.date ?? null,
-  });
+  const updatedAt = getCurrentTimestamp(context.clock);
+  const propagations = await listPropagationsWithLatestLogDate(transaction, propagationIds);
+  await updatePropagationColumns(
+    transaction,
+    ['lastWaterChange', 'nextWaterDue', 'updatedAt'],
+    propagations.map((propagation) => {
+      const lastWaterChange = propagation.latestLogDate;
+      const nextWaterDue = calculateNextWaterDue({ ...propagation, lastWaterChange });
+      return { id: propagation.id, lastWaterChange, nextWaterDue, updatedAt };
+    }),
+  );
+}
+
+/** The caller has checked that each propagation started by `date` and has no log on it. */
+export async function applyWaterChanges(
+  context: AppContext,
+  transaction: SqlExecutor,
+  propagationIds: readonly string[],
+  date: CalendarDate,
+): Promise<WaterLog[]> {
+  const at = getCurrentTimestamp(context.clock);
+  const logs = propagationIds.map((propagationId) => ({ id: createId(), propagationId, date, at }));
+  await insertWaterLogs(transaction, logs);
+  await recalculateWaterDates(context, transaction, propagationIds);
+  return logs;
 }
 
 /** Returns the new log, or null when that date already has one. */
@@ -43,15 +67,12 @@ export async function applyWaterChange(
   propagation: Propagation,
   date: CalendarDate,
 ): Promise<WaterLog | null> {
-  const propagationId = propagation.id;
   assertValidEventDate(context, 'date', date, propagation.startDate);
-  if (await findWaterLogOnDate(transaction, propagationId, date)) {
+  if (await findWaterLogOnDate(transaction, propagation.id, date)) {
     return null;
   }
-  const log = { id: createId(), propagationId, date, at: getCurrentTimestamp(context.clock) };
-  await insertWaterLogs(transaction, [log]);
-  await updateLastWaterChange(context, transaction, propagation);
-  return log;
+  const [log] = await applyWaterChanges(context, transaction, [propagation.id], date);
+  return log ?? null;
 }
 
 export function recordWaterChange(
@@ -69,15 +90,18 @@ export function recordWaterChange(
   });
 }
 
+export async function applyWaterLogDeletion(
+  context: AppContext,
+  transaction: SqlExecutor,
+  logs: readonly WaterLog[],
+): Promise<void> {
+  const logIds = logs.map((log) => log.id);
+  const propagationIds = logs.map((log) => log.propagationId);
+  await deleteWaterLogRows(transaction, logIds);
+  await recalculateWaterDates(context, transaction, propagationIds);
+}
+
 /** Removes timeline entries, and undoes the water changes that returned these logs. */
 export function deleteWaterLogs(context: AppContext, logs: readonly WaterLog[]): Promise<void> {
-  return commitWrite(context, async (transaction) => {
-    for (const log of logs) {
-      const propagation = await findPropagation(transaction, log.propagationId);
-      if (propagation) {
-        await deleteWaterLogRow(transaction, log.id);
-        await updateLastWaterChange(context, transaction, propagation);
-      }
-    }
-  });
+  return commitWrite(context, (transaction) => applyWaterLogDeletion(context, transaction, logs));
 }
