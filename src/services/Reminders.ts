@@ -8,8 +8,18 @@ export interface Reminder {
   body: string;
 }
 
+export interface ReminderConfiguration {
+  /** Shown in Android's notification settings. */
+  channelName: string;
+  actionTitle: string;
+  /** Handles the reminder's action button, also while the app is closed. */
+  onWaterChangeAction: (propagationId: string) => Promise<void>;
+}
+
 /** Local notifications, at most one pending for each propagation. */
 export interface Reminders {
+  /** Called once, when the process starts. */
+  configure: (configuration: ReminderConfiguration) => void;
   /** Replaces the propagation's pending reminder. Does nothing without permission. */
   schedule: (propagationId: string, fireAt: number, title: string, body: string) => Promise<void>;
   /** Cancels the pending reminder, and leaves a delivered one. */
@@ -26,9 +36,4 @@ export interface Reminders {
    * start. Returns the unsubscribe function.
    */
   subscribeToPresses: (listener: (propagationId: string) => void) => () => void;
-  /** Handles the reminder's action button, also while the app is closed. */
-  registerWaterChangeAction: (
-    title: string,
-    handler: (propagationId: string) => Promise<void>,
-  ) => void;
 }

@@ -65,8 +65,8 @@ export function createFakeReminders(clock: Clock): FakeReminders {
         pressListener = queuePress;
       };
     },
-    registerWaterChangeAction(_title, handler) {
-      reminders.pressWaterChangeAction = handler;
+    configure({ onWaterChangeAction }) {
+      reminders.pressWaterChangeAction = onWaterChangeAction;
     },
   };
   return reminders;

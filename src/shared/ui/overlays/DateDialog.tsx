@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  type CalendarDate,
-  getUtcCalendarDate,
-  MILLISECONDS_PER_DAY,
-} from '../../../domain/calendarDate';
+import { type CalendarDate, getUtcCalendarDate } from '../../../domain/calendarDate';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { DateTimeDialog } from './DateTimeDialog';
 
@@ -13,11 +9,6 @@ interface DateDialogProps {
   initialDate: CalendarDate | null;
   onSelect: (date: CalendarDate) => void;
   onClose: () => void;
-}
-
-// Android's picker reads its limit in the device's time zone; noon keeps that on the same day.
-function getUtcNoon(date: CalendarDate): Date {
-  return new Date(Date.parse(date) + MILLISECONDS_PER_DAY / 2);
 }
 
 /** Picks a date up to today. Confirming calls `onClose` and then `onSelect`. */
@@ -33,8 +24,8 @@ export function DateDialog({ label, initialDate, onSelect, onClose }: DateDialog
     <DateTimeDialog
       mode="date"
       label={label}
-      initialValue={getUtcNoon(initialDate ?? today)}
-      maximumDate={getUtcNoon(today)}
+      initialValue={new Date(initialDate ?? today)}
+      maximumDate={new Date(today)}
       onConfirm={confirmDate}
       onCancel={onClose}
     />
