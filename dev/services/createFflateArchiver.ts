@@ -35,7 +35,10 @@ export function createFflateArchiver(fileStorage: MemoryFileStorage): Archiver {
 
     extractArchive: convertToAsync((zipPath, outputDirectory, options = {}) => {
       reportProgress(options, 0);
-      for (const [name, bytes] of Object.entries(unzipSync(fileStorage.readBytes(zipPath)))) {
+      const files = unzipSync(fileStorage.readBytes(zipPath), {
+        filter: ({ name }) => options.entryPaths?.includes(name) ?? true,
+      });
+      for (const [name, bytes] of Object.entries(files)) {
         if (name.split('/').includes('..')) {
           throw new Error('ERR_UNSAFE_PATH: an entry is outside the output directory');
         }

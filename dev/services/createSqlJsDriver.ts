@@ -53,14 +53,12 @@ export function createSqlJsDriver(
   fileStorage: MemoryFileStorage,
   { savesOnCommit = false }: SqlJsDriverOptions = {},
 ): DatabaseDriver {
-  function openConnection(): DatabaseConnection {
-    const storedBytes = fileStorage.hasPath(DATABASE_PATH)
-      ? fileStorage.readBytes(DATABASE_PATH)
-      : null;
+  function openConnection(path: string): DatabaseConnection {
+    const storedBytes = fileStorage.hasPath(path) ? fileStorage.readBytes(path) : null;
     const database = new sqlJs.Database(storedBytes?.slice());
 
     function saveDatabase(): void {
-      fileStorage.writeBytes(DATABASE_PATH, database.export());
+      fileStorage.writeBytes(path, database.export());
       // export() reopens the connection, which resets its pragmas.
       database.run('PRAGMA foreign_keys = ON');
     }

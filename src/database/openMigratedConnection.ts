@@ -44,7 +44,7 @@ async function applyMigrations(connection: DatabaseConnection): Promise<void> {
 }
 
 export async function openMigratedConnection(driver: DatabaseDriver): Promise<DatabaseConnection> {
-  const connection = await driver.openConnection();
+  const connection = await driver.openConnection(driver.databasePath);
   try {
     await enableForeignKeys(connection);
     await applyMigrations(connection);

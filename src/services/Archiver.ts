@@ -13,6 +13,11 @@ export interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
+interface ExtractOptions extends ArchiveOptions {
+  /** Extracts only these entries. */
+  entryPaths?: string[];
+}
+
 /** Reads and writes ZIP files without passing their content through JavaScript. */
 export interface Archiver {
   /** Puts the content of a non-empty directory at the root of a new archive. */
@@ -26,6 +31,6 @@ export interface Archiver {
   extractArchive: (
     zipPath: string,
     outputDirectory: string,
-    options?: ArchiveOptions,
+    options?: ExtractOptions,
   ) => Promise<void>;
 }

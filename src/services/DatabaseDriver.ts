@@ -6,12 +6,11 @@ export interface DatabaseConnection {
   close: () => Promise<void>;
 }
 
-/** Access to the app's one SQLite file. */
 export interface DatabaseDriver {
-  /** Creates the file when there is none. */
-  openConnection: () => Promise<DatabaseConnection>;
+  /** Opens `databasePath` or a file beside it, and creates the file when there is none. */
+  openConnection: (path: string) => Promise<DatabaseConnection>;
   /**
-   * The absolute path of the file, for `FileStorage`. SQLite keeps its journals beside it, with the
+   * The absolute path of the app's database. SQLite keeps its journals beside it, with the
    * suffixes `-wal`, `-shm` and `-journal`.
    */
   databasePath: string;

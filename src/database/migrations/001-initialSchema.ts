@@ -117,6 +117,21 @@ export const INITIAL_SCHEMA: readonly string[] = [
   )`,
   `CREATE INDEX datedNotesByPropagation ON datedNotes (propagationId, date)`,
 
+  `CREATE TABLE restorePoints (
+    id TEXT NOT NULL PRIMARY KEY,
+    kind TEXT NOT NULL CHECK (kind IN ('restore', 'undo', 'unreadable')),
+    createdAt TEXT NOT NULL,
+    propagationCount INTEGER NOT NULL,
+    plantCount INTEGER NOT NULL,
+    photoCount INTEGER NOT NULL
+  )`,
+
+  `CREATE TABLE restorePointPhotos (
+    localUri TEXT NOT NULL,
+    restorePointId TEXT NOT NULL REFERENCES restorePoints (id) ON DELETE CASCADE,
+    PRIMARY KEY (localUri, restorePointId)
+  ) WITHOUT ROWID`,
+
   `CREATE TABLE jarNumberSequence (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     lastJarNumber INTEGER NOT NULL CHECK (lastJarNumber >= 0)
