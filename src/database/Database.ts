@@ -7,6 +7,8 @@ import { createSqlExecutor, runInTransaction, type SqlExecutor } from './SqlExec
 export interface Database extends SqlExecutor {
   /** Inside `work`, use only `transaction`: a call on the database would wait for itself. */
   runTransaction: <Result>(work: (transaction: SqlExecutor) => Promise<Result>) => Promise<Result>;
+  /** Keeps every other caller waiting, so that `work` can move the database's files. */
+  runWhileClosed: (work: () => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -24,15 +26,24 @@ export function createDatabase(driver: DatabaseDriver): Database {
     });
   }
 
+  async function closeConnection(): Promise<void> {
+    await openConnection?.close();
+    openConnection = null;
+  }
+
+  function runWhileClosed(work: () => Promise<void>): Promise<void> {
+    return mutex.runExclusive(async () => {
+      await closeConnection();
+      await work();
+    });
+  }
+
   return {
     ...createSqlExecutor((sql, parameters) =>
       runExclusive((connection) => connection.executeSql(sql, parameters)),
     ),
     runTransaction: (work) => runExclusive((connection) => runInTransaction(connection, work)),
-    close: () =>
-      mutex.runExclusive(async () => {
-        await openConnection?.close();
-        openConnection = null;
-      }),
+    runWhileClosed,
+    close: () => mutex.runExclusive(closeConnection),
   };
 }

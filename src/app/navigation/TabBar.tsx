@@ -1,7 +1,7 @@
 import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { TabParamList } from '../../shared/routes';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../shared/theme/tokens';
 import { AppText } from '../../shared/ui/AppText';
@@ -18,8 +18,9 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
 };
 
 /** Floats over the screens, which read its height with `useTabBarHeight`. */
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
   const reportLayout = use(TabBarLayoutCallbackContext);
 
   function selectTab(route: { key: string; name: string }): void {
@@ -28,7 +29,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   }
 
   return (
-    <BottomBar onLayout={(event) => reportLayout?.(event.nativeEvent.layout)} style={styles.bar}>
+    <BottomBar
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
+      style={[styles.bar, tabBarStyle as ViewStyle]}
+    >
       <View role="tablist" style={styles.tabs}>
         <SlidingIndicator
           selectedIndex={state.index}

@@ -6,6 +6,7 @@ import {
   type ShowSnackbar,
   type SnackbarAction,
   SnackbarContext,
+  SnackbarHeightContext,
 } from '../../shared/hooks/useSnackbar';
 import { RADIUS, SPACING } from '../../shared/theme/tokens';
 
@@ -22,6 +23,7 @@ interface SnackbarMessage {
 /** Shows one message at a time; a new one replaces the current one. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [snackbarHeight, setSnackbarHeight] = useState(0);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
     setMessage((previous) => ({
@@ -33,7 +35,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <SnackbarHeightContext value={message ? snackbarHeight : 0}>{children}</SnackbarHeightContext>
       {message && (
         <Snackbar
           key={message.sequenceNumber}
@@ -41,6 +43,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           duration={DURATION_MILLISECONDS}
           action={message.action && { ...message.action, contentStyle: styles.action }}
           onDismiss={() => setMessage((current) => (current === message ? null : current))}
+          onLayout={(event) => setSnackbarHeight(event.nativeEvent.layout.height)}
           wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
           style={styles.snackbar}
         >

@@ -10,6 +10,9 @@ export type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
+/** The height of the visible snackbar, or 0. */
+export const SnackbarHeightContext = createContext(0);
+
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }

@@ -1,6 +1,7 @@
 import { useTabBarHeight } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
+import { SnackbarHeightContext } from '../hooks/useSnackbar';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
@@ -18,7 +19,7 @@ interface FloatingButtonProps {
 /** The Add button of a tab screen. */
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
   const styles = useStyles();
-  const bottom = useTabBarHeight() + SPACING.lg;
+  const bottom = useTabBarHeight() + use(SnackbarHeightContext) + SPACING.lg;
   return (
     <View style={[styles.container, { bottom }]}>
       <IconButton

@@ -13,6 +13,8 @@ const LEADING_ICONS = { back: 'arrow-left', close: 'close' } as const;
 
 interface HeaderProps {
   title: string;
+  /** Replaces the title text, as a search box does. */
+  titleContent?: ReactNode;
   leading?: keyof typeof LEADING_ICONS;
   /** Defaults to going back. */
   onLeadingPress?: () => void;
@@ -24,6 +26,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  titleContent,
   leading,
   onLeadingPress,
   actions,
@@ -43,15 +46,19 @@ export function Header({
             onPress={onLeadingPress ?? (() => navigation.goBack())}
           />
         )}
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        {titleContent ? (
+          <View style={styles.title}>{titleContent}</View>
+        ) : (
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
         {actions}
       </View>
       {children}
