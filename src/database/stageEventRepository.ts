@@ -2,12 +2,15 @@ import type { StageEvent } from '../domain/propagationEvents';
 import { insertRows } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
-/** A propagation has one event for each stage that it has reached after `cutting`. */
+/** Newest first. A propagation has one event for each stage that it has reached after `cutting`. */
 export function listStageEvents(
   executor: SqlExecutor,
   propagationId: string,
 ): Promise<StageEvent[]> {
-  return executor.selectRows('SELECT * FROM stageEvents WHERE propagationId = ?', [propagationId]);
+  return executor.selectRows(
+    'SELECT * FROM stageEvents WHERE propagationId = ? ORDER BY at DESC, rowid DESC',
+    [propagationId],
+  );
 }
 
 export function insertStageEvents(

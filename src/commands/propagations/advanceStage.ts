@@ -25,7 +25,10 @@ export async function applyStageAdvance(
 ): Promise<void> {
   const toStage = getNextStage(propagation);
   if (toStage === null) {
-    throw new UserFacingError(`propagation ${propagation.id} is finished`, t('errors.finished'));
+    throw new UserFacingError(
+      `propagation ${propagation.id} has no next stage`,
+      t('errors.finished'),
+    );
   }
   await savePropagation(context, transaction, propagation, enterStage(propagation, toStage, date));
   await insertStageEvents(transaction, [

@@ -8,9 +8,17 @@ import type { Propagation } from '../../domain/propagation';
 import { t } from '../../i18n/i18n';
 import type { AppContext } from '../AppContext';
 import { getCurrentDate, getCurrentFormatter } from '../currentTime';
+import { calendarDateSchema } from '../inputSchemas';
 import { UserFacingError } from '../UserFacingError';
 
+function assertCalendarDate(field: string, date: CalendarDate): void {
+  if (!calendarDateSchema.safeParse(date).success) {
+    throw new UserFacingError(`${field} is not a calendar date`, t('errors.invalidDate'), field);
+  }
+}
+
 export function assertNotInFuture(context: AppContext, field: string, date: CalendarDate): void {
+  assertCalendarDate(field, date);
   const today = getCurrentDate(context.clock);
   if (date > today) {
     throw new UserFacingError(

@@ -1,10 +1,8 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { type FailureReason, isFinished, type Propagation } from '../../domain/propagation';
-import { t } from '../../i18n/i18n';
+import type { FailureReason, Propagation } from '../../domain/propagation';
 import type { AppContext } from '../AppContext';
-import { UserFacingError } from '../UserFacingError';
-import { commitPropagationWrite, savePropagation } from './savePropagation';
+import { assertNotFinished, commitPropagationWrite, savePropagation } from './savePropagation';
 
 export interface Failure {
   failedDate: CalendarDate;
@@ -17,9 +15,7 @@ export async function applyFailure(
   propagation: Propagation,
   { failedDate, failureReason }: Failure,
 ): Promise<void> {
-  if (isFinished(propagation)) {
-    throw new UserFacingError(`propagation ${propagation.id} is finished`, t('errors.finished'));
-  }
+  assertNotFinished(propagation);
   await savePropagation(context, transaction, propagation, {
     outcome: 'failed',
     failedDate,
@@ -27,11 +23,27 @@ export async function applyFailure(
   });
 }
 
+/** A repeated request does nothing. */
 export function markFailed(
   context: AppContext,
   input: Failure & { propagationId: string },
 ): Promise<void> {
-  return commitPropagationWrite(context, input.propagationId, (transaction, propagation) =>
-    applyFailure(context, transaction, propagation, input),
-  );
+  return commitPropagationWrite(context, input.propagationId, async (transaction, propagation) => {
+    if (propagation.outcome !== 'failed') {
+      await applyFailure(context, transaction, propagation, input);
+    }
+  });
+}
+
+/** Returns a failed propagation to the stage that it had reached. */
+export function reopenPropagation(context: AppContext, propagationId: string): Promise<void> {
+  return commitPropagationWrite(context, propagationId, async (transaction, propagation) => {
+    if (propagation.outcome === 'failed') {
+      await savePropagation(context, transaction, propagation, {
+        outcome: 'active',
+        failedDate: null,
+        failureReason: null,
+      });
+    }
+  });
 }

@@ -4,7 +4,7 @@ import {
   updatePropagation,
 } from '../../database/propagationRepository';
 import type { SqlExecutor } from '../../database/SqlExecutor';
-import type { Propagation } from '../../domain/propagation';
+import { isFinished, type Propagation } from '../../domain/propagation';
 import { calculateNextWaterDue } from '../../domain/waterSchedule';
 import { t } from '../../i18n/i18n';
 import type { AppContext } from '../AppContext';
@@ -20,6 +20,12 @@ export async function loadPropagation(executor: SqlExecutor, id: string): Promis
     throw new UserFacingError(`propagation ${id} does not exist`, t('errors.cuttingDeleted'));
   }
   return propagation;
+}
+
+export function assertNotFinished(propagation: Propagation): void {
+  if (isFinished(propagation)) {
+    throw new UserFacingError(`propagation ${propagation.id} is finished`, t('errors.finished'));
+  }
 }
 
 /** Sets the fields that follow from the others. Every insert and update passes through here. */

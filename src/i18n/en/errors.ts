@@ -7,6 +7,18 @@ export const errors = {
   cuttingDeleted: 'This cutting has been deleted.',
   finished: 'This cutting has already finished.',
   noWaterSchedule: 'This cutting no longer needs water changes.',
+  waterAlreadyChanged: 'That day already has a water change.',
+  stageUndoExpired:
+    'A step can only be undone on the day you recorded it. Use Edit to change its date.',
+  plantRemovalUnconfirmed:
+    'This cutting is now one of your plants. Undo the step from More actions.',
+  plantHasCuttings_one:
+    '{{name}} has a cutting of its own, so it has to stay a plant. Give that cutting another parent first.',
+  plantHasCuttings_other:
+    '{{name}} has {{count, number}} cuttings of its own, so it has to stay a plant. Give them another parent first.',
+  beforePreviousMove: 'That’s before its previous move ({{date}}).',
+  notLatestMove: 'Only the latest move can be removed.',
+  emptyNote: 'Write a few words first.',
   premiumOnly: 'This needs Rootkin Premium.',
   dateOrder: {
     before: '{{refusal}} before {{event}} ({{date}}).',

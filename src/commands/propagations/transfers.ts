@@ -1,0 +1,37 @@
+import type { CalendarDate } from '../../domain/calendarDate';
+import { TEXT_LIMITS } from '../../domain/text';
+import type { AppContext } from '../AppContext';
+import { convertEmptyToNull, createTextSchema, parseInput } from '../inputSchemas';
+import { commitPropagationWrite, savePropagation } from './savePropagation';
+
+export const transferNoteSchema = createTextSchema(TEXT_LIMITS.transferNote);
+
+interface TransferInput {
+  propagationId: string;
+  date: CalendarDate;
+  note: string;
+}
+
+/** Records that a propagation was given away or sold. A repeated request does nothing. */
+export function markTransferred(
+  context: AppContext,
+  { propagationId, date, note }: TransferInput,
+): Promise<void> {
+  return commitPropagationWrite(context, propagationId, async (transaction, propagation) => {
+    if (propagation.transferredDate === null) {
+      await savePropagation(context, transaction, propagation, {
+        transferredDate: date,
+        transferNote: convertEmptyToNull(parseInput(transferNoteSchema, note)),
+      });
+    }
+  });
+}
+
+export function undoTransfer(context: AppContext, propagationId: string): Promise<void> {
+  return commitPropagationWrite(context, propagationId, (transaction, propagation) =>
+    savePropagation(context, transaction, propagation, {
+      transferredDate: null,
+      transferNote: null,
+    }),
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Propagation } from '../../../domain/propagation';
+import { useStackNavigation } from '../../../shared/routes';
+import { Header } from '../../../shared/ui/Header';
+import { IconButton } from '../../../shared/ui/IconButton';
+
+interface DetailHeaderProps {
+  /** Undefined while it is loading, and when it has been deleted. */
+  propagation: Propagation | undefined;
+  showsNickname: boolean;
+  onOpenMenu: () => void;
+}
+
+export function DetailHeader({
+  propagation,
+  showsNickname,
+  onOpenMenu,
+}: DetailHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  if (!propagation) {
+    return <Header leading="back" title={t('detail.fallbackTitle')} />;
+  }
+  const { id: propagationId, nickname, jarNumber } = propagation;
+  return (
+    <Header
+      leading="back"
+      title={showsNickname ? nickname : t('detail.title', { jarNumber })}
+      actions={
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('EditPropagation', { propagationId })}
+          />
+          <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={onOpenMenu} />
+        </>
+      }
+    />
+  );
+}

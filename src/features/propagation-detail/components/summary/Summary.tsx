@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Card } from '../../../../shared/ui/Card';
+import type { OpenOverlay } from '../../DetailOverlay';
+import type { PropagationDetail } from '../../hooks/usePropagationDetail';
+import { Facts } from './Facts';
+import { Hero } from './Hero';
+import { MainActions } from './MainActions';
+import { StageStepper } from './StageStepper';
+import { StatusCards } from './StatusCards';
+
+interface SummaryProps {
+  detail: PropagationDetail;
+  onOpenOverlay: OpenOverlay;
+  onAddPhoto: () => void;
+}
+
+/** Everything above the timeline. */
+export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { propagation, photos } = detail;
+  return (
+    <View style={styles.summary}>
+      <View>
+        <Hero propagation={propagation} latestPhoto={photos[0]} />
+        <Card style={styles.panel}>
+          <StageStepper propagation={propagation} />
+          <Facts detail={detail} />
+        </Card>
+      </View>
+      <StatusCards detail={detail} />
+      <MainActions
+        propagation={propagation}
+        onOpenOverlay={onOpenOverlay}
+        onAddPhoto={onAddPhoto}
+      />
+      {propagation.notes !== null && (
+        <Card style={styles.notes}>
+          <AppText variant="label" color="secondaryText">
+            {t('detail.notes')}
+          </AppText>
+          <AppText selectable>{propagation.notes}</AppText>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  panel: { gap: SPACING.md, marginTop: -RADIUS.card, padding: SPACING.md, paddingTop: SPACING.lg },
+  notes: { gap: SPACING.xs, borderRadius: RADIUS.tile },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Photo } from '../../../../domain/photo';
+import type { Propagation } from '../../../../domain/propagation';
+import { useFormatter } from '../../../../shared/hooks/useFormatter';
+import { describePhotoDay } from '../../../../shared/photos/describePhotoDay';
+import { useStackNavigation } from '../../../../shared/routes';
+import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Card } from '../../../../shared/ui/Card';
+import { Picture } from '../../../../shared/ui/Picture';
+import { Touchable } from '../../../../shared/ui/Touchable';
+
+interface PhotoRowProps {
+  photo: Photo;
+  propagation: Propagation;
+}
+
+export function PhotoRow({ photo, propagation }: PhotoRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const dayText = describePhotoDay(photo, propagation.startDate);
+  const dateText = useFormatter().formatDate(photo.takenDate);
+  const labelParts = [t('detail.timeline.photo'), dayText, dateText, photo.caption];
+  return (
+    <Touchable
+      testID="timeline-entry"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate('PhotoViewer', { propagationId: propagation.id, photoId: photo.id })
+      }
+    >
+      <Picture photoUri={photo.localUri} illustration={propagation} style={styles.picture} />
+      <Card style={styles.panel}>
+        <View style={styles.titleRow}>
+          <AppText variant="cardTitle">{dayText}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {dateText}
+          </AppText>
+        </View>
+        {photo.caption !== null && <AppText color="secondaryText">{photo.caption}</AppText>}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    aspectRatio: 5 / 4,
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+  },
+  panel: { marginTop: -RADIUS.tile, paddingVertical: SPACING.md, borderRadius: RADIUS.tile },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});
