@@ -5,11 +5,7 @@ import {
   listMethodChanges,
 } from '../../database/methodChangeRepository';
 import type { SqlExecutor } from '../../database/SqlExecutor';
-import {
-  deleteWaterLogRow,
-  findLatestWaterLog,
-  findWaterLogOnDate,
-} from '../../database/waterLogRepository';
+import { findWaterLogOnDate } from '../../database/waterLogRepository';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Method, Propagation } from '../../domain/propagation';
 import type { MethodChange } from '../../domain/propagationEvents';
@@ -23,7 +19,7 @@ import { parseInput } from '../inputSchemas';
 import { UserFacingError } from '../UserFacingError';
 import { assertValidEventDate } from './dateAssertions';
 import { assertNotFinished, commitPropagationWrite, savePropagation } from './savePropagation';
-import { applyWaterChange } from './waterChanges';
+import { applyWaterChange, applyWaterLogDeletion } from './waterChanges';
 
 const waterIntervalSchema = z.int().min(WATER_INTERVAL_DAYS.min).max(WATER_INTERVAL_DAYS.max);
 
@@ -121,12 +117,13 @@ export async function movePropagation(
 
 /** Deletes the water log that a move created, but not one that its date had before the move. */
 async function deleteMoveWaterLog(
+  context: AppContext,
   transaction: SqlExecutor,
   { propagationId, toMethod, date, at }: MethodChange,
 ): Promise<void> {
   const waterLog = await findWaterLogOnDate(transaction, propagationId, date);
   if (toMethod === 'water' && waterLog && waterLog.at >= at) {
-    await deleteWaterLogRow(transaction, waterLog.id);
+    await applyWaterLogDeletion(context, transaction, [waterLog]);
   }
 }
 
@@ -145,11 +142,8 @@ export function removeMove(
       throw new UserFacingError(`method change ${id} is not the latest`, t('errors.notLatestMove'));
     }
     await deleteMethodChangeRow(transaction, id);
-    await deleteMoveWaterLog(transaction, methodChange);
-    const latestLog = await findLatestWaterLog(transaction, propagationId);
-    await savePropagation(context, transaction, propagation, {
-      ...buildMethodFields(fromMethod, waterIntervalDays),
-      lastWaterChange: latestLog?.date ?? null,
-    });
+    const methodFields = buildMethodFields(fromMethod, waterIntervalDays);
+    await savePropagation(context, transaction, propagation, methodFields);
+    await deleteMoveWaterLog(context, transaction, methodChange);
   });
 }
