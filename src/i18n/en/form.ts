@@ -5,7 +5,7 @@ export const form = {
   nicknamePlaceholder: 'Optional',
   method: 'Method',
   methodCorrectionHint:
-    'Change this only to fix a mistake. To record a real move, use “Move to another medium” on the cutting’s page.',
+    'This corrects a mistake and adds nothing to the timeline. To record a real move, use “Move to another medium” on the cutting’s page.',
   waterInterval: 'Change water every',
   dates: {
     startDate: 'Start date',

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../../shared/ui/Header';
-import { Screen } from '../../../shared/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../shared/routes';
+import { AddPropagationForm } from '../components/AddPropagationForm';
+import { FormScreen } from '../components/FormScreen';
+import { readAddValues } from '../initialValues';
 
-export function AddPropagationScreen(): ReactNode {
+export function AddPropagationScreen({ route }: ScreenProps<'AddPropagation'>): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <Header title="AddPropagation" leading="back" />
-    </Screen>
+    <FormScreen
+      title={t('form.addTitle')}
+      readInitialData={(context) => readAddValues(context, route.params)}
+    >
+      {(initialValues) => <AddPropagationForm initialValues={initialValues} />}
+    </FormScreen>
   );
 }

@@ -8,14 +8,17 @@ import { DateDialog } from '../overlays/DateDialog';
 import { Field, type FieldProps } from './Field';
 
 interface RecentDateFieldProps extends FieldProps {
-  value: CalendarDate;
+  value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
+  /** A chip before the dates, which stands for a null `value`. */
+  leading?: ReactNode;
 }
 
 /** For the date of an event: Today and Yesterday are one tap away. */
 export function RecentDateField({
   value,
   onChange,
+  leading,
   ...fieldProps
 }: RecentDateFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -23,10 +26,11 @@ export function RecentDateField({
   const today = useCurrentDate();
   const [isPicking, setIsPicking] = useState(false);
   const recentDates = [today, addCalendarDays(today, -1)];
-  const isOtherDate = !recentDates.includes(value);
+  const isOtherDate = value !== null && !recentDates.includes(value);
   return (
     <Field {...fieldProps}>
       <ChipGroup>
+        {leading}
         {recentDates.map((date) => (
           <Chip
             key={date}

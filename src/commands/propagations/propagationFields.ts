@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { METHODS, type Propagation } from '../../domain/propagation';
+import { TEXT_LIMITS, truncateText } from '../../domain/text';
+import { WATER_INTERVAL_DAYS } from '../../domain/waterSchedule';
+import { t } from '../../i18n/i18n';
+import type { PickedPhoto } from '../../services/PhotoPicker';
+import { findSpeciesById } from '../../species/speciesCatalog';
+import { calendarDateSchema, convertEmptyToNull, createTextSchema } from '../inputSchemas';
+import { locationSchema, resolveLocation } from './location';
+
+export const waterIntervalSchema = z
+  .int(t('form.errors.waterInterval', { ...WATER_INTERVAL_DAYS }))
+  .min(WATER_INTERVAL_DAYS.min)
+  .max(WATER_INTERVAL_DAYS.max);
+
+/** The fields that creating and editing a propagation have in common. */
+export const propagationFieldsSchema = z.object({
+  species: createTextSchema(TEXT_LIMITS.species).min(1, t('form.errors.speciesRequired')),
+  speciesKey: z.int().nullable(),
+  nickname: createTextSchema(TEXT_LIMITS.name),
+  method: z.enum(METHODS, t('form.errors.methodRequired')),
+  /** Stored only when `method` is water. */
+  waterIntervalDays: waterIntervalSchema,
+  startDate: calendarDateSchema,
+  parentPlantId: z.string().nullable(),
+  location: locationSchema,
+  notes: createTextSchema(TEXT_LIMITS.notes),
+  /** Added to the timeline. */
+  pickedPhoto: z.custom<PickedPhoto>().nullable(),
+});
+
+export type PropagationFields = z.infer<typeof propagationFieldsSchema>;
+
+/** The nickname of a propagation whose nickname field is blank. */
+export function getDefaultNickname(species: string, speciesKey: number | null): string {
+  const entry = speciesKey === null ? null : findSpeciesById(speciesKey);
+  return truncateText(entry?.commonNames[0] ?? species.trim(), TEXT_LIMITS.name);
+}
+
+/** Converts parsed fields to the values that a propagation stores. */
+export async function resolvePropagationFields(
+  executor: SqlExecutor,
+  fields: PropagationFields,
+): Promise<Pick<Propagation, keyof Propagation & keyof PropagationFields>> {
+  const { species, speciesKey, method, startDate, parentPlantId } = fields;
+  return {
+    species,
+    speciesKey,
+    method,
+    startDate,
+    parentPlantId,
+    nickname: fields.nickname || getDefaultNickname(species, speciesKey),
+    waterIntervalDays: method === 'water' ? fields.waterIntervalDays : null,
+    location: await resolveLocation(executor, fields.location),
+    notes: convertEmptyToNull(fields.notes),
+  };
+}

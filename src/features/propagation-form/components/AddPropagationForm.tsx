@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  createPropagations,
+  type CreatePropagationsInput,
+  type CreatePropagationsResult,
+  createPropagationsSchema,
+} from '../../../commands/propagations/createPropagations';
+import { useSnackbar } from '../../../shared/hooks/useSnackbar';
+import { useStackNavigation } from '../../../shared/routes';
+import { FieldRow } from '../../../shared/ui/form/FieldRow';
+import { BatchNotice, CountField } from './BatchFields';
+import { CommandForm } from './CommandForm';
+import { IdentityFields } from './IdentityFields';
+import { LastWaterChangeField } from './LastWaterChangeField';
+import { MethodField } from './MethodField';
+import { MoreDetails } from './MoreDetails';
+import { ParentField } from './ParentField';
+import { ScheduleFields } from './ScheduleFields';
+
+interface AddPropagationFormProps {
+  initialValues: CreatePropagationsInput;
+}
+
+export function AddPropagationForm({ initialValues }: AddPropagationFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showSnackbar = useSnackbar();
+  const form = useForm({
+    resolver: zodResolver(createPropagationsSchema),
+    defaultValues: initialValues,
+  });
+  const count = useWatch({ control: form.control, name: 'count' });
+
+  function showSaved({ propagations, photoFailureMessage }: CreatePropagationsResult): void {
+    const [first] = propagations;
+    if (first && count === 1) {
+      navigation.replace('PropagationDetail', { propagationId: first.id });
+    } else if (first) {
+      navigation.popTo('Tabs', { screen: 'Home' });
+      showSnackbar(
+        t('form.batchSaved', { count, first: first.jarNumber, last: first.jarNumber + count - 1 }),
+      );
+    }
+    if (photoFailureMessage) {
+      showSnackbar(t('form.savedWithoutPhoto', { reason: photoFailureMessage }));
+    }
+  }
+
+  return (
+    <CommandForm
+      form={form}
+      command={createPropagations}
+      submitLabel={t('form.save', { count })}
+      onSaved={showSaved}
+    >
+      <IdentityFields />
+      <MethodField />
+      <ScheduleFields dateFields={['startDate']} />
+      <LastWaterChangeField />
+      <MoreDetails summary={t('form.addDetailsSummary')}>
+        <FieldRow>
+          <ParentField />
+          <CountField />
+        </FieldRow>
+        <BatchNotice />
+      </MoreDetails>
+    </CommandForm>
+  );
+}

@@ -1,0 +1,26 @@
+import { type RefCallBack, useController } from 'react-hook-form';
+import type { PropagationFields } from '../../../commands/propagations/propagationFields';
+
+type SpeciesValue = Pick<PropagationFields, 'species' | 'speciesKey'>;
+
+interface SpeciesController {
+  value: SpeciesValue;
+  onChange: (value: SpeciesValue) => void;
+  error: string | undefined;
+  ref: RefCallBack;
+}
+
+/** Treats `species` and `speciesKey` as one form value, because they always change together. */
+export function useSpeciesController(): SpeciesController {
+  const text = useController<PropagationFields, 'species'>({ name: 'species' });
+  const key = useController<PropagationFields, 'speciesKey'>({ name: 'speciesKey' });
+  return {
+    value: { species: text.field.value, speciesKey: key.field.value },
+    onChange({ species, speciesKey }) {
+      key.field.onChange(speciesKey);
+      text.field.onChange(species);
+    },
+    error: text.fieldState.error?.message,
+    ref: text.field.ref,
+  };
+}
