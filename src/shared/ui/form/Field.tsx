@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
 export interface FieldProps {
   label: string;
@@ -10,7 +11,7 @@ export interface FieldProps {
   hint?: string;
 }
 
-/** A label above a control, and its error or hint below. */
+/** A label above a control, and its error or hint below. A new error scrolls into view. */
 export function Field({
   label,
   error,
@@ -18,8 +19,17 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  const fieldRef = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+
+  useEffect(() => {
+    if (error !== undefined && fieldRef.current) {
+      scrollToField?.(fieldRef.current);
+    }
+  }, [error, scrollToField]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="label" style={styles.text}>
         {label}
       </AppText>

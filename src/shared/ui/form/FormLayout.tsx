@@ -1,10 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/tokens';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
 interface FormLayoutProps {
   submitLabel: string;
@@ -22,14 +27,34 @@ export function FormLayout({
 }: FormLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const pendingFieldRef = useRef<View>(null);
+
+  // Waits a frame for the layout of the error text. Of several requests in it, the first applies.
+  const scrollToField = useCallback((field: View) => {
+    pendingFieldRef.current ??= field;
+    requestAnimationFrame(() => {
+      if (contentRef.current) {
+        pendingFieldRef.current?.measureLayout(contentRef.current, (_left, top) =>
+          scrollViewRef.current?.scrollTo({ y: top - SPACING.md }),
+        );
+      }
+      pendingFieldRef.current = null;
+    });
+  }, []);
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={barHeight + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
       >
-        <View style={styles.fields}>{children}</View>
+        <View ref={contentRef} style={styles.fields}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <BottomBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
