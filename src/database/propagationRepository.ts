@@ -1,4 +1,5 @@
 import { getFinishedDate, isFinished, type Propagation } from '../domain/propagation';
+import { normalizeText } from '../domain/text';
 import { insertRows, updateRow } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
@@ -29,6 +30,7 @@ export interface SearchablePropagation extends Propagation {
 interface PropagationRow extends SearchablePropagation {
   listRank: number;
   finishedDate: string | null;
+  normalizedSpecies: string;
 }
 
 function getListRank(propagation: Propagation): number {
@@ -43,6 +45,7 @@ function buildRow(propagation: SearchablePropagation): PropagationRow {
     ...propagation,
     listRank: getListRank(propagation),
     finishedDate: getFinishedDate(propagation),
+    normalizedSpecies: normalizeText(propagation.species),
   };
 }
 

@@ -33,6 +33,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     updatedAt TEXT NOT NULL,
     listRank INTEGER NOT NULL CHECK (listRank IN (0, 1, 2)),
     finishedDate TEXT,
+    normalizedSpecies TEXT NOT NULL,
     searchText TEXT NOT NULL,
     CHECK ((rootDate IS NOT NULL) = (stage <> 'cutting')),
     CHECK ((pottedDate IS NOT NULL) = (stage IN ('potting', 'established'))),
@@ -51,6 +52,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
   `CREATE INDEX propagationsByDueDate ON propagations (nextWaterDue, jarNumber DESC)`,
   `CREATE INDEX propagationsByParentPlant ON propagations (parentPlantId)`,
   `CREATE INDEX propagationsBySpecies ON propagations (species, speciesKey)`,
+  `CREATE INDEX propagationsBySpeciesGroup ON propagations (speciesKey, normalizedSpecies)`,
   `CREATE INDEX propagationsByLocation ON propagations (location)`,
 
   `CREATE TABLE plants (
