@@ -26,8 +26,6 @@ export function StackNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="PropagationDetail" component={PropagationDetailScreen} />
-      <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
-      <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
       <Stack.Screen name="SpeciesStats" component={SpeciesStatsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
@@ -38,6 +36,11 @@ export function StackNavigator(): ReactNode {
         component={PhotoViewerScreen}
         options={{ animation: 'fade', gestureEnabled: false }}
       />
+      {/* The full-screen back swipe of iOS 26 would compete with the drags on these screens. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+        <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="AddPropagation" component={AddPropagationScreen} />
         <Stack.Screen name="EditPropagation" component={EditPropagationScreen} />
