@@ -37,7 +37,7 @@ export function NewPlantSheet({
   });
   const { field, fieldState } = useController({ control, name: 'name' });
 
-  const submit = handleSubmit((fields) =>
+  const submitForm = handleSubmit((fields) =>
     creation.run(fields, {
       onSuccess: ({ plant }) => onCreated(plant),
       onError: (error) => setError('name', { message: getUserMessage(error) }),
@@ -55,12 +55,12 @@ export function NewPlantSheet({
         autoFocus
         returnKeyType="done"
         onChangeText={field.onChange}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <Button
         label={t('plants.form.save')}
         isBusy={creation.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
     </Sheet>
   );
