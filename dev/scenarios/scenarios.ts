@@ -5,6 +5,7 @@ import { FREE_PROPAGATION_LIMIT } from '../../src/domain/entitlement';
 import { seedGeneratedCollection } from '../seeding/seedGeneratedCollection';
 import { type SeedContext, seedPlant, seedPropagations } from '../seeding/seedRecords';
 import { seedSampleScenario } from './sample/seedSampleScenario';
+import { seedLargeTrees } from './seedLargeTrees';
 
 const LONGEST_NAME = 'Grandmother’s variegated pothos from the north kitchen shelf';
 const LONGEST_SPECIES =
@@ -42,6 +43,7 @@ export const SCENARIOS = {
   'free-limit': (context) =>
     seedGeneratedCollection(context, { propagationCount: FREE_PROPAGATION_LIMIT }),
   large: (context) => seedGeneratedCollection(context, { propagationCount: 5000 }),
+  'large-trees': seedLargeTrees,
   'long-names': seedLongNames,
   'unreadable-database': seedUnreadableDatabase,
 } satisfies Record<string, (context: SeedContext) => Promise<void>>;

@@ -1,7 +1,11 @@
 import type { Descendant } from '../domain/familyTree';
 import type { Plant, PlantSummary } from '../domain/plant';
 import { listPlantSummaries, PLANT_COLUMNS, PLANT_PHOTO_URI_SQL } from './plantRepository';
-import { LATEST_PHOTO_URI_SQL, PROPAGATION_COLUMNS, type PropagationWithPhoto } from './propagationRepository';
+import {
+  LATEST_PHOTO_URI_SQL,
+  PROPAGATION_COLUMNS,
+  type PropagationWithPhoto,
+} from './propagationRepository';
 import type { SqlExecutor } from './SqlExecutor';
 
 /**

@@ -8,7 +8,11 @@ export function DeletedPlantState(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <MessageState icon="leaf-off" title={t('plants.deleted.title')} message={t('plants.deleted.message')}>
+    <MessageState
+      icon="leaf-off"
+      title={t('plants.deleted.title')}
+      message={t('plants.deleted.message')}
+    >
       <Button label={t('common.goBack')} onPress={() => navigation.goBack()} />
     </MessageState>
   );

@@ -56,7 +56,12 @@ function Family({ plant, parentPlant, descendants }: FamilyProps): ReactNode {
         style={styles.canvas}
       >
         {canvasSize && (
-          <TreeCanvas plant={plant} tree={tree} width={canvasSize.width} height={canvasSize.height} />
+          <TreeCanvas
+            plant={plant}
+            tree={tree}
+            width={canvasSize.width}
+            height={canvasSize.height}
+          />
         )}
       </View>
     </>

@@ -34,7 +34,11 @@ export function PlantActions({ plant }: { plant: PlantSummary }): ReactNode {
   return (
     <>
       <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditForm} />
-      <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={() => setOverlay('menu')} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOverlay('menu')}
+      />
       {overlay === 'menu' && (
         <MenuSheet
           title={plant.name}

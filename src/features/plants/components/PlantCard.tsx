@@ -32,11 +32,19 @@ export function PlantCard({ plant, isCompact = false }: PlantCardProps): ReactNo
         illustrationStyle={styles.illustration}
       />
       <Card style={styles.panel}>
-        <AppText variant={isCompact ? 'cardTitle' : 'heading'} numberOfLines={isCompact ? 2 : undefined}>
+        <AppText
+          variant={isCompact ? 'cardTitle' : 'heading'}
+          numberOfLines={isCompact ? 2 : undefined}
+        >
           {plant.name}
         </AppText>
         {plant.species !== null && (
-          <AppText variant="detail" color="secondaryText" isItalic numberOfLines={isCompact ? 1 : undefined}>
+          <AppText
+            variant="detail"
+            color="secondaryText"
+            isItalic
+            numberOfLines={isCompact ? 1 : undefined}
+          >
             {plant.species}
           </AppText>
         )}
@@ -52,7 +60,11 @@ export function PlantCard({ plant, isCompact = false }: PlantCardProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1.9, borderTopLeftRadius: RADIUS.tile, borderTopRightRadius: RADIUS.tile },
+  picture: {
+    aspectRatio: 1.9,
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+  },
   compactPicture: { aspectRatio: 1.15 },
   illustration: { bottom: PANEL_OVERLAP },
   panel: {
@@ -62,6 +74,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.tile,
   },
-  countRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 'auto', paddingTop: 2 },
+  countRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: 'auto',
+    paddingTop: 2,
+  },
   count: { flex: 1 },
 });

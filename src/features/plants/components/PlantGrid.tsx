@@ -13,7 +13,9 @@ const CELL_PADDING = SPACING.md / 2;
 const MAX_FONT_SCALE_FOR_TWO_COLUMNS = 1.5;
 
 function describePlant({ name, species, cuttingCount }: PlantSummary): string {
-  return [name, species, describeCuttingCount(cuttingCount)].filter((part) => part !== null).join(', ');
+  return [name, species, describeCuttingCount(cuttingCount)]
+    .filter((part) => part !== null)
+    .join(', ');
 }
 
 export function PlantGrid({ plants }: { plants: readonly PlantSummary[] }): ReactNode {

@@ -16,14 +16,20 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
   const { t } = useTranslation();
   const { plantId } = route.params;
   const query = usePlant(plantId);
-  const saveCommand = useCommand((context, input: PlantInput) => editPlant(context, { ...input, plantId }));
+  const saveCommand = useCommand((context, input: PlantInput) =>
+    editPlant(context, { ...input, plantId }),
+  );
   return (
     <Screen>
       <Header title={t('plants.form.editTitle')} leading="close" />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} keepsContentOnError>
         {(plant) =>
           plant ? (
-            <PlantForm plant={plant} saveCommand={saveCommand} onSaved={() => navigation.goBack()} />
+            <PlantForm
+              plant={plant}
+              saveCommand={saveCommand}
+              onSaved={() => navigation.goBack()}
+            />
           ) : (
             <DeletedPlantState />
           )

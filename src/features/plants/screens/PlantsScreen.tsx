@@ -21,7 +21,9 @@ const SKELETON_HEIGHTS = [200, 200, 200];
 export function PlantsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const query = useDatabaseQuery(['plantSummaries'], ({ database }) => listPlantSummaries(database));
+  const query = useDatabaseQuery(['plantSummaries'], ({ database }) =>
+    listPlantSummaries(database),
+  );
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const hasPlants = query.data !== undefined && query.data.length > 0;
@@ -53,7 +55,11 @@ export function PlantsScreen(): ReactNode {
     const matchingPlants = filterPlants(plants, searchText ?? '');
     if (matchingPlants.length === 0) {
       return (
-        <MessageState icon="magnify" title={t('plants.noMatch.title')} message={t('plants.noMatch.message')}>
+        <MessageState
+          icon="magnify"
+          title={t('plants.noMatch.title')}
+          message={t('plants.noMatch.message')}
+        >
           <Button variant="secondary" label={t('plants.noMatch.showAll')} onPress={closeSearch} />
         </MessageState>
       );

@@ -40,7 +40,9 @@ export const DescendantNode = memo(function DescendantNode({
           illustration={recordType === 'plant' ? getPlantIllustration(id) : descendant}
         />
       </Touchable>
-      {onToggle && node.childCount > 0 && <BranchToggle node={node} onPress={() => onToggle(node)} />}
+      {onToggle && node.childCount > 0 && (
+        <BranchToggle node={node} onPress={() => onToggle(node)} />
+      )}
     </>
   );
 });

@@ -42,7 +42,11 @@ export function TreeControls({ availableSteps, onStep, onReset }: TreeControlsPr
           <Icon name={STEP_ICONS[action]} />
         </Touchable>
       ))}
-      <Touchable aria-label={t('plants.tree.actions.reset')} onPress={onReset} style={styles.button}>
+      <Touchable
+        aria-label={t('plants.tree.actions.reset')}
+        onPress={onReset}
+        style={styles.button}
+      >
         <Icon name="crosshairs-gps" color="accent" />
       </Touchable>
     </View>

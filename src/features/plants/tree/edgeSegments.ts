@@ -49,7 +49,9 @@ function buildSideSegments(
   const getLinePoint = (offset: number): Point => ({ x: source.x + direction * offset, y: lineY });
   const lastSolidIndex = targets.findLastIndex((target) => !target.isDashed);
   let offset = Math.min(MAX_CURVE_WIDTH, getDistance(nearestTarget) / 2);
-  const segments = [buildSegment(source, getLinePoint(0), getLinePoint(offset), lastSolidIndex < 0)];
+  const segments = [
+    buildSegment(source, getLinePoint(0), getLinePoint(offset), lastSolidIndex < 0),
+  ];
 
   for (const [index, target] of targets.entries()) {
     const curveOffset = getDistance(target) - MAX_CURVE_WIDTH;

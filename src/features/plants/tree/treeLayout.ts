@@ -65,7 +65,12 @@ function positionNodes(
 
 export function calculateTreeLayout(tree: FamilyTree, options: TreeLayoutOptions): TreeLayout {
   const { width, height } = options.nodeSize;
-  const getFrame = ({ x, y }: PointNode): Rectangle => ({ left: x - width / 2, top: y, width, height });
+  const getFrame = ({ x, y }: PointNode): Rectangle => ({
+    left: x - width / 2,
+    top: y,
+    width,
+    height,
+  });
   const root = positionNodes(tree, options);
 
   const nodes: TreeNode[] = [];
@@ -85,12 +90,21 @@ export function calculateTreeLayout(tree: FamilyTree, options: TreeLayoutOptions
   const segments = root.descendants().flatMap(({ x, y, children = [] }) =>
     buildEdgeSegments(
       { x, y: y + height },
-      children.map((child) => ({ x: child.x, y: child.y, isDashed: child.data?.outcome === 'failed' })),
+      children.map((child) => ({
+        x: child.x,
+        y: child.y,
+        isDashed: child.data?.outcome === 'failed',
+      })),
     ),
   );
   const corners = root.descendants().flatMap(({ x, y }) => [
     { x: x - width / 2, y },
     { x: x + width / 2, y: y + height },
   ]);
-  return { rootFrame: getFrame(root), nodes, segments, bounds: calculateBounds(corners, SPACING.lg) };
+  return {
+    rootFrame: getFrame(root),
+    nodes,
+    segments,
+    bounds: calculateBounds(corners, SPACING.lg),
+  };
 }

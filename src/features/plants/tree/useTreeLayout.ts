@@ -1,7 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type FamilyTree, listIdsToExpand } from '../../../domain/familyTree';
-import { calculateNodeSize, calculateTreeLayout, type TreeLayout, type TreeNode } from './treeLayout';
+import {
+  calculateNodeSize,
+  calculateTreeLayout,
+  type TreeLayout,
+  type TreeNode,
+} from './treeLayout';
 
 interface CollapsibleTreeLayout {
   layout: TreeLayout;
@@ -13,7 +18,10 @@ interface CollapsibleTreeLayout {
 
 export function useTreeLayout(tree: FamilyTree): CollapsibleTreeLayout {
   const { fontScale } = useWindowDimensions();
-  const defaultExpandedIds = useMemo(() => new Set(listIdsToExpand(tree, tree.rootPlantId)), [tree]);
+  const defaultExpandedIds = useMemo(
+    () => new Set(listIdsToExpand(tree, tree.rootPlantId)),
+    [tree],
+  );
   const [expansionOverrides, setExpansionOverrides] = useState<Record<string, boolean>>({});
   const [lastToggledNode, setLastToggledNode] = useState<TreeNode>();
 

@@ -15,7 +15,14 @@ const PAN_STEP = 0.6;
 /** The mounted region snaps to this grid, so that a pan renders once per cell, not per frame. */
 const REGION_CELL_SIZE = 160;
 
-export const STEP_ACTIONS = ['panLeft', 'panUp', 'panDown', 'panRight', 'zoomOut', 'zoomIn'] as const;
+export const STEP_ACTIONS = [
+  'panLeft',
+  'panUp',
+  'panDown',
+  'panRight',
+  'zoomOut',
+  'zoomIn',
+] as const;
 export type StepAction = (typeof STEP_ACTIONS)[number];
 
 /** Draws the layout's point P at P × scale + (x, y) in the viewport. */
@@ -93,7 +100,9 @@ export function listAvailableSteps(viewport: Viewport, transform: Transform): St
   'worklet';
   return STEP_ACTIONS.filter((action) => {
     const { x, y, scale } = applyStep(viewport, transform, action);
-    return Math.hypot(x - transform.x, y - transform.y) >= 1 || Math.abs(scale - transform.scale) >= 0.01;
+    return (
+      Math.hypot(x - transform.x, y - transform.y) >= 1 || Math.abs(scale - transform.scale) >= 0.01
+    );
   });
 }
 
@@ -104,7 +113,12 @@ export function getMountedRegion({ width, height }: Size, { x, y, scale }: Trans
     (Math.floor(-translation / scale / REGION_CELL_SIZE) - 1) * REGION_CELL_SIZE;
   const getLength = (length: number): number =>
     (Math.ceil(length / scale / REGION_CELL_SIZE) + 3) * REGION_CELL_SIZE;
-  return { left: getStart(x), top: getStart(y), width: getLength(width), height: getLength(height) };
+  return {
+    left: getStart(x),
+    top: getStart(y),
+    width: getLength(width),
+    height: getLength(height),
+  };
 }
 
 function getFittedScale({ width, height, contentBounds }: Viewport): number {
