@@ -1,7 +1,7 @@
-import { normalizeText } from '../domain/text';
 import { POPULAR_SPECIES } from './popularSpecies';
 import type { SpeciesRow } from './SpeciesRow';
 import { SPECIES_ROWS } from './speciesRows';
+import { tokenizeName } from './tokenizeName';
 
 export interface SpeciesEntry {
   /** Permanent: records store it as `speciesKey`. */
@@ -11,6 +11,8 @@ export interface SpeciesEntry {
   commonNames: readonly [string, ...string[]];
   formerNames: readonly string[];
 }
+
+const HYBRID_SIGN = '×';
 
 let entries: readonly SpeciesEntry[] | undefined;
 let entriesById: Map<number, SpeciesEntry> | undefined;
@@ -42,12 +44,16 @@ export function listSpecies(): readonly SpeciesEntry[] {
 }
 
 export function listSpeciesNames(entry: SpeciesEntry): string[] {
-  return [...entry.commonNames, entry.scientificName, ...entry.formerNames];
+  return [entry.scientificName, ...entry.commonNames, ...entry.formerNames];
 }
 
 export function findSpeciesById(id: number): SpeciesEntry | null {
   entriesById ??= new Map(listSpecies().map((entry) => [entry.id, entry]));
   return entriesById.get(id) ?? null;
+}
+
+function getNameKey(name: string): string {
+  return tokenizeName(name).join('');
 }
 
 /** Maps only the names that start with `initial`: normalizing every name would delay a save. */
@@ -56,9 +62,9 @@ function buildNameMap(initial: string): Map<string, SpeciesEntry> {
   const otherNames = new Map<string, SpeciesEntry>();
   for (const entry of listSpecies()) {
     for (const name of listSpeciesNames(entry)) {
-      if (name.startsWith(initial)) {
+      if (name.startsWith(initial) || name.startsWith(HYBRID_SIGN)) {
         const names = name === entry.commonNames[0] ? everydayNames : otherNames;
-        const key = normalizeText(name);
+        const key = getNameKey(name);
         names.set(key, names.get(key) ?? entry);
       }
     }
@@ -67,11 +73,12 @@ function buildNameMap(initial: string): Map<string, SpeciesEntry> {
 }
 
 /**
- * Finds the entry with a name equal to `text` after normalization. A shared name resolves to the
- * entry that has it as its everyday name, or else to the first in order of precedence.
+ * Finds the entry with a name equal to `text`, ignoring case, accents, punctuation and spacing.
+ * A shared name resolves to the entry that has it as its everyday name, or else to the first in
+ * order of precedence.
  */
 export function findSpeciesByName(text: string): SpeciesEntry | null {
-  const key = normalizeText(text);
+  const key = getNameKey(text);
   if (key === '') {
     return null;
   }

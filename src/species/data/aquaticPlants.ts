@@ -1,0 +1,27 @@
+import type { SpeciesRow } from '../SpeciesRow';
+
+export const AQUATIC_PLANTS: readonly SpeciesRow[] = [
+  [9001, 'Anubias'],
+  [9002, 'Anubias barteri var. nana', ['Dwarf anubias', 'Anubias nana']],
+  [9003, 'Bucephalandra', ['Bucephalandra', 'Buce']],
+  [9004, 'Cryptocoryne', ['Cryptocoryne', 'Crypt', 'Water trumpet']],
+  [9005, 'Cryptocoryne wendtii'],
+  [9006, 'Leptochilus pteropus', ['Java fern'], ['Microsorum pteropus']],
+  [9007, 'Echinodorus', ['Amazon sword']],
+  [9008, 'Vallisneria', ['Vallisneria', 'Eelgrass', 'Tape grass']],
+  [9009, 'Hygrophila difformis', ['Water wisteria']],
+  [9010, 'Ludwigia repens', ['Red ludwigia']],
+  [9011, 'Rotala rotundifolia'],
+  [9012, 'Bacopa monnieri', ['Water hyssop', 'Brahmi']],
+  [9013, 'Bacopa caroliniana', ['Lemon bacopa']],
+  [9014, 'Ceratophyllum demersum', ['Hornwort']],
+  [9015, 'Elodea densa', ['Anacharis'], ['Egeria densa']],
+  [9016, 'Hydrocotyle', ['Pennywort']],
+  [9017, 'Nymphaea', ['Water lily']],
+  [9018, 'Nelumbo nucifera', ['Lotus', 'Sacred lotus']],
+  [9019, 'Pistia stratiotes', ['Water lettuce']],
+  [9020, 'Pontederia cordata', ['Pickerelweed']],
+  [9021, 'Caltha palustris', ['Marsh marigold', 'Kingcup']],
+  [9022, 'Acorus gramineus', ['Japanese sweet flag']],
+  [9023, 'Equisetum hyemale', ['Horsetail reed', 'Scouring rush']],
+];
