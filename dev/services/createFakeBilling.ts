@@ -46,8 +46,10 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   }
 
   async function fetchEntitlement(): Promise<StoreEntitlement> {
+    // A slow response describes the subscription at the time of the request.
+    const { entitlement } = billing;
     await contactStore();
-    return billing.entitlement;
+    return entitlement;
   }
 
   const billing: FakeBilling = {

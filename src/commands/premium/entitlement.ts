@@ -6,13 +6,19 @@ import {
   grantsPremium,
   type StoreEntitlement,
 } from '../../domain/entitlement';
+import { t } from '../../i18n/i18n';
 import { StoreUnavailable } from '../../services/Billing';
 import type { Clock } from '../../services/Clock';
 import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { getCurrentTimestamp } from '../currentTime';
 import { UserFacingError } from '../UserFacingError';
-import { t } from '../../i18n/i18n';
+
+/**
+ * The only refresh whose response may still be cached. A later refresh, a purchase or a restore
+ * supersedes it, so a slow response never overwrites a newer one.
+ */
+const activeRefreshRequests = new WeakMap<AppContext, Promise<StoreEntitlement>>();
 
 export async function readIsPremium(executor: SqlExecutor, clock: Clock): Promise<boolean> {
   return grantsPremium(await readEntitlement(executor), clock.getCurrentTime());
@@ -35,6 +41,7 @@ export function cacheEntitlement(
   context: AppContext,
   entitlement: StoreEntitlement,
 ): Promise<void> {
+  activeRefreshRequests.delete(context);
   const checkedAt = getCurrentTimestamp(context.clock);
   return commitWrite(context, (transaction) =>
     writeEntitlement(transaction, { ...entitlement, checkedAt }),
@@ -44,7 +51,12 @@ export function cacheEntitlement(
 /** Keeps the cached entitlement when the store is unreachable. Never rejects. */
 export async function refreshEntitlement(context: AppContext): Promise<void> {
   try {
-    await cacheEntitlement(context, await context.billing.currentEntitlement());
+    const request = context.billing.currentEntitlement();
+    activeRefreshRequests.set(context, request);
+    const entitlement = await request;
+    if (activeRefreshRequests.get(context) === request) {
+      await cacheEntitlement(context, entitlement);
+    }
   } catch (error) {
     if (!(error instanceof StoreUnavailable)) {
       context.crashReporter.recordError(error);
