@@ -1,0 +1,79 @@
+import { expect, test } from '../fixtures';
+import { enterText, getButton, pressButton, pressTab } from '../userActions';
+
+test('Settings on the free plan', async ({ page, openApp, captureScreen }) => {
+  await openApp({ scenario: 'long-names' });
+  await pressTab(page, 'Settings');
+  await expect(page.getByText('4 of 5 cuttings used')).toBeVisible();
+  await captureScreen('settings');
+
+  await pressButton(page, 'Reminder time: 09:00');
+  await captureScreen('settings-reminder-time');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Appearance/);
+  await captureScreen('settings-appearance');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'About and privacy');
+  await captureScreen('about');
+  for (const [topic, title] of Object.entries({
+    privacy: 'Privacy',
+    terms: 'Terms of use',
+    credits: 'Credits',
+  })) {
+    await pressButton(page, title);
+    await captureScreen(`about-${topic}`);
+    await pressButton(page, 'Done');
+  }
+});
+
+test('Delete all data', async ({ page, openApp, captureScreen, consoleErrors }) => {
+  await openApp({ scenario: 'free-limit' });
+  await page.evaluate(() => {
+    if (window.previewContext) {
+      window.previewContext.images.clearCaches = () => Promise.reject(new Error('EACCES'));
+    }
+  });
+  await pressTab(page, 'Settings');
+  await pressButton(page, 'Delete all data');
+  await enterText(page, 'Type DELETE to confirm', 'DELETE');
+  await captureScreen('settings-delete-all');
+
+  await pressButton(page, 'Delete everything');
+  await expect(page.getByText('Deleting didn’t finish')).toBeVisible();
+  await captureScreen('settings-delete-all-incomplete');
+  expect(consoleErrors.splice(0)).toEqual([expect.stringContaining('EACCES')]);
+});
+
+test('Settings and Export with Premium', async ({ page, openApp, captureScreen }) => {
+  await openApp({ scenario: 'sample', premium: '1', notifications: 'denied' });
+  await pressTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Send crash reports' }).click();
+  await captureScreen('settings-premium');
+
+  await pressButton(page, 'Export');
+  await captureScreen('export');
+
+  await page.evaluate(() => {
+    if (window.previewContext) {
+      window.previewContext.archiver.zipDirectory = (_sourceDirectory, _zipPath, options) =>
+        new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve()));
+    }
+  });
+  await pressButton(page, 'Export photos');
+  await captureScreen('export-progress');
+  await pressButton(page, 'Cancel');
+
+  await page.evaluate(() => window.previewContext?.billing.setSubscription(null));
+  await expect(getButton(page, 'See Premium')).toBeVisible();
+  await captureScreen('export-locked');
+});
+
+test('Export without records', async ({ page, openApp, captureScreen }) => {
+  await openApp({ premium: '1' });
+  await pressTab(page, 'Settings');
+  await pressButton(page, 'Export');
+  await expect(page.getByText('Nothing to export yet')).toBeVisible();
+  await captureScreen('export-empty');
+});

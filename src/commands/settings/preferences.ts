@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { updateSettings } from '../../database/settingsRepository';
+import type { TimeOfDay } from '../../domain/localTime';
+import type { Appearance } from '../../domain/settings';
+import { t } from '../../i18n/i18n';
+import type { AppContext } from '../AppContext';
+import { commitWrite } from '../commitWrite';
+import { parseInput } from '../inputSchemas';
+
+const timePartSchema = z.int(t('settings.reminderTime.invalid')).min(0);
+const timeOfDaySchema = z.object({ hour: timePartSchema.max(23), minute: timePartSchema.max(59) });
+
+export async function setReminderTime(context: AppContext, time: TimeOfDay): Promise<void> {
+  const { hour, minute } = parseInput(timeOfDaySchema, time);
+  await commitWrite(context, (transaction) =>
+    updateSettings(transaction, { reminderHour: hour, reminderMinute: minute }),
+  );
+}
+
+export function setAppearance(context: AppContext, appearance: Appearance): Promise<void> {
+  return commitWrite(context, (transaction) => updateSettings(transaction, { appearance }));
+}
