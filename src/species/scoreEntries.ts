@@ -13,7 +13,7 @@ const POINTS = {
 
 /** Applies to a query word that is found only in another name of the same entry. */
 const OTHER_NAME_FACTOR = 0.85;
-const MIN_SELECTIVE_WORD_LENGTH = 3;
+const MIN_LOOKUP_PREFIX_LENGTH = 3;
 
 interface QueryTerm {
   word: string;
@@ -37,14 +37,14 @@ export interface ScoredEntry {
   matchedName: string;
 }
 
+/** Avoids looking up a word's first letters, or "plant": each selects hundreds of entries. */
 function findCandidates(index: SpeciesIndex, terms: QueryTerm[]): Set<IndexedEntry> {
-  // "plant" or a first letter matches hundreds of entries, so it selects only when nothing else can.
-  const selectiveTerms = terms.filter(
-    ({ word, weight }) => weight === FULL_WEIGHT && word.length >= MIN_SELECTIVE_WORD_LENGTH,
+  const wordTerms = terms.filter(
+    ({ word }) => word.length >= MIN_LOOKUP_PREFIX_LENGTH || index.has(word),
   );
-  const words = (selectiveTerms.length > 0 ? selectiveTerms : terms).flatMap(({ similarWords }) => [
-    ...similarWords.keys(),
-  ]);
+  const selectiveTerms = wordTerms.filter(({ weight }) => weight === FULL_WEIGHT);
+  const lookupTerms = selectiveTerms.length > 0 ? selectiveTerms : wordTerms.slice(0, 1);
+  const words = lookupTerms.flatMap(({ similarWords }) => [...similarWords.keys()]);
   return new Set(words.flatMap((word) => index.get(word) ?? []));
 }
 

@@ -10,7 +10,7 @@ export interface SpeciesMatch extends SpeciesEntry {
 }
 
 /** These bound the cost of pasted text. */
-const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 60;
 const MAX_QUERY_WORD_COUNT = 6;
 
 const MIN_QUERY_COVERAGE = 0.55;

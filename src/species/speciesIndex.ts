@@ -20,7 +20,7 @@ export interface IndexedEntry {
 export type SpeciesIndex = SearchableMap<IndexedEntry[]>;
 
 /** Small enough for an interpreter to index within one frame. */
-const ENTRIES_PER_CHUNK = 100;
+const ENTRIES_PER_CHUNK = 50;
 
 const index: SpeciesIndex = new SearchableMap();
 let indexedCount = 0;
