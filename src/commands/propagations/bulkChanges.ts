@@ -74,11 +74,11 @@ export function markPropagationsFailed(
   );
 }
 
-/** A blank `location` removes the stored one. */
+/** Returns the location as stored. A blank `location` is stored as null. */
 export async function setLocations(
   context: AppContext,
   input: BulkInput & { location: string },
-): Promise<BulkResult & { location: string | null }> {
+): Promise<string | null> {
   const locationText = parseInput(locationSchema, input.location);
   const updatedAt = getCurrentTimestamp(context.clock);
   return commitWrite(context, async (transaction) => {
@@ -91,6 +91,6 @@ export async function setLocations(
         deriveStoredFields({ ...propagation, location, updatedAt }),
       ),
     );
-    return { appliedCount: propagations.length, skipReasons: [], location };
+    return location;
   });
 }

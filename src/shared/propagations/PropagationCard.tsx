@@ -18,7 +18,8 @@ import { describeWaterDue, WaterDueBadge } from './WaterDueBadge';
 interface PropagationCardProps {
   propagation: PropagationWithPhoto;
   onPress: () => void;
-  onLongPress?: () => void;
+  /** Called by a long press, or by the Select action of a screen reader. */
+  onSelect?: () => void;
   /** When set, the card is a checkbox. */
   isSelected?: boolean;
   /** A button at the end of the card. */
@@ -28,7 +29,7 @@ interface PropagationCardProps {
 export function PropagationCard({
   propagation,
   onPress,
-  onLongPress,
+  onSelect,
   isSelected,
   action,
 }: PropagationCardProps): ReactNode {
@@ -64,7 +65,11 @@ export function PropagationCard({
           ', ',
         )}
         onPress={onPress}
-        onLongPress={onLongPress}
+        onLongPress={onSelect}
+        accessibilityActions={
+          onSelect && [{ name: 'longpress', label: t('home.selection.select') }]
+        }
+        onAccessibilityAction={onSelect}
         style={styles.body}
       >
         <Picture

@@ -1,0 +1,93 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { recordWaterChange } from '../../../commands/propagations/waterChanges';
+import type { PropagationWithPhoto } from '../../../database/propagationRepository';
+import type { WaterLog } from '../../../domain/propagationEvents';
+import { useCommand } from '../../../shared/hooks/useCommand';
+import { PropagationCard } from '../../../shared/propagations/PropagationCard';
+import { useStackNavigation } from '../../../shared/routes';
+import { SPACING } from '../../../shared/theme/tokens';
+import { IconButton } from '../../../shared/ui/IconButton';
+import type { GuardTap } from '../hooks/useDoubleTapGuard';
+import { useWaterChangeSnackbar } from '../hooks/useWaterChangeSnackbar';
+
+const WATER_BUTTON_SIZE = 48;
+
+interface WaterButtonProps {
+  propagation: PropagationWithPhoto;
+  /** Shared by all rows: after a water change, the next due card moves under the user's finger. */
+  guardWaterTap: GuardTap;
+}
+
+interface PropagationRowProps extends WaterButtonProps {
+  isDue: boolean;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onToggle: (propagationId: string) => void;
+}
+
+function WaterButton({ propagation, guardWaterTap }: WaterButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const waterChange = useCommand(recordWaterChange);
+  const showWaterChangeSnackbar = useWaterChangeSnackbar();
+  const { id: propagationId, nickname, jarNumber } = propagation;
+
+  function reportChange(log: WaterLog | null): void {
+    if (log) {
+      showWaterChangeSnackbar(t('home.water.changedOne', { nickname }), [log]);
+    }
+  }
+
+  function changeWater(): void {
+    waterChange.run({ propagationId }, { onSuccess: reportChange });
+  }
+
+  return (
+    <IconButton
+      icon="water-check"
+      variant="primary"
+      size={WATER_BUTTON_SIZE}
+      label={t('home.water.changeOne', { nickname, jarNumber })}
+      onPress={() => guardWaterTap(changeWater)}
+    />
+  );
+}
+
+export const PropagationRow = memo(function PropagationRow({
+  propagation,
+  isDue,
+  isSelected,
+  onToggle,
+  guardWaterTap,
+}: PropagationRowProps): ReactNode {
+  const navigation = useStackNavigation();
+  const isSelecting = isSelected !== undefined;
+
+  function toggleSelection(): void {
+    onToggle(propagation.id);
+  }
+
+  function openDetail(): void {
+    navigation.navigate('PropagationDetail', { propagationId: propagation.id });
+  }
+
+  return (
+    <View style={styles.row}>
+      <PropagationCard
+        propagation={propagation}
+        isSelected={isSelected}
+        onPress={isSelecting ? toggleSelection : openDetail}
+        onSelect={toggleSelection}
+        action={
+          isDue &&
+          !isSelecting && <WaterButton propagation={propagation} guardWaterTap={guardWaterTap} />
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.sm },
+});
