@@ -23,7 +23,8 @@ export type StackParamList = {
   AddPlant: undefined;
   EditPlant: { plantId: string };
   PlantDetail: { plantId: string };
-  SpeciesStats: { speciesGroupKey: string };
+  AllSpeciesStats: undefined;
+  SpeciesStats: { species: string; speciesKey: number | null };
   Paywall: undefined;
   Export: undefined;
   Backup: undefined;

@@ -14,6 +14,7 @@ import { RootRevealScreen } from '../../features/root-reveal/screens/RootRevealS
 import { AboutScreen } from '../../features/settings/screens/AboutScreen';
 import { ExportScreen } from '../../features/settings/screens/ExportScreen';
 import { LegalTextScreen } from '../../features/settings/screens/LegalTextScreen';
+import { AllSpeciesStatsScreen } from '../../features/stats/screens/AllSpeciesStatsScreen';
 import { SpeciesStatsScreen } from '../../features/stats/screens/SpeciesStatsScreen';
 import type { StackParamList } from '../../shared/routes';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +27,7 @@ export function StackNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="PropagationDetail" component={PropagationDetailScreen} />
+      <Stack.Screen name="AllSpeciesStats" component={AllSpeciesStatsScreen} />
       <Stack.Screen name="SpeciesStats" component={SpeciesStatsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />

@@ -19,6 +19,7 @@ import { MethodField } from './MethodField';
 import { MoreDetails } from './MoreDetails';
 import { ParentField } from './ParentField';
 import { ScheduleFields } from './ScheduleFields';
+import { SpeciesInsight } from './SpeciesInsight';
 
 interface AddPropagationFormProps {
   initialValues: CreatePropagationsInput;
@@ -58,6 +59,7 @@ export function AddPropagationForm({ initialValues }: AddPropagationFormProps): 
     >
       <IdentityFields />
       <MethodField />
+      <SpeciesInsight />
       <ScheduleFields dateFields={['startDate']} />
       <LastWaterChangeField />
       <MoreDetails summary={t('form.addDetailsSummary')}>

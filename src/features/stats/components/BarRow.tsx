@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../../shared/theme/theme';
+import { SPACING } from '../../../shared/theme/tokens';
+import { AppText } from '../../../shared/ui/AppText';
+import { Icon } from '../../../shared/ui/Icon';
+import { Touchable } from '../../../shared/ui/Touchable';
+
+const BAR_HEIGHT = 8;
+
+export interface BarRowProps {
+  name: string;
+  scientificName?: string;
+  /** The counts behind the value. */
+  detail: string;
+  value: string;
+  /** The length of the bar, from 0 to 100. */
+  fillPercent: number;
+  color: string;
+  /** Replaces `value` and `detail` for a screen reader. */
+  spokenValue?: string;
+  onPress?: () => void;
+}
+
+/** One labelled bar of a horizontal bar chart. */
+export function BarRow({
+  name,
+  scientificName,
+  detail,
+  value,
+  fillPercent,
+  color,
+  spokenValue = `${value}, ${detail}`,
+  onPress,
+}: BarRowProps): ReactNode {
+  const { colors } = useTheme();
+  const rowProps = { 'aria-label': `${name}: ${spokenValue}`, style: styles.row };
+  const content = (
+    <>
+      <View style={styles.labels}>
+        <View style={styles.names}>
+          <AppText variant="strong" numberOfLines={2} style={onPress ? styles.line : styles.inline}>
+            {name}
+          </AppText>
+          {scientificName !== undefined && (
+            <AppText
+              variant="detail"
+              color="secondaryText"
+              isItalic
+              numberOfLines={1}
+              style={styles.line}
+            >
+              {scientificName}
+            </AppText>
+          )}
+          <AppText variant="caption" color="secondaryText" style={styles.inline}>
+            {detail}
+          </AppText>
+        </View>
+        <AppText variant="strong">{value}</AppText>
+        {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
+      </View>
+      <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
+        <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.fill} />
+        <Rect width={`${fillPercent}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={color} />
+      </Svg>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable {...rowProps} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...rowProps} accessible role="group">
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  line: { width: '100%' },
+  inline: { maxWidth: '100%' },
+});
