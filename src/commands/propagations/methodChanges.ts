@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import {
   deleteMethodChangeRow,
   insertMethodChanges,
@@ -18,10 +17,9 @@ import { requestReminderPermission } from '../device-sync/requestReminderPermiss
 import { parseInput } from '../inputSchemas';
 import { UserFacingError } from '../UserFacingError';
 import { assertValidEventDate } from './dateAssertions';
+import { waterIntervalSchema } from './propagationFields';
 import { assertNotFinished, commitPropagationWrite, savePropagation } from './savePropagation';
 import { applyWaterChange, applyWaterLogDeletion } from './waterChanges';
-
-const waterIntervalSchema = z.int().min(WATER_INTERVAL_DAYS.min).max(WATER_INTERVAL_DAYS.max);
 
 interface MoveInput {
   propagationId: string;
@@ -90,7 +88,7 @@ async function applyMove(
   await insertMethodChanges(transaction, [methodChange]);
   await savePropagation(context, transaction, propagation, methodFields);
   if (toMethod === 'water') {
-    await applyWaterChange(context, transaction, { ...propagation, ...methodFields }, date);
+    await applyWaterChange(context, transaction, propagation, date);
   }
   return methodChange;
 }
