@@ -114,7 +114,7 @@ export async function movePropagation(
 }
 
 /** Deletes the water log that a move created, but not one that its date had before the move. */
-async function deleteMoveWaterLog(
+export async function deleteMoveWaterLog(
   context: AppContext,
   transaction: SqlExecutor,
   { propagationId, toMethod, date, at }: MethodChange,

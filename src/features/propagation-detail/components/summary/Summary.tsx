@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RootingTimeInsight } from '../../../../shared/insights/RootingTimeInsight';
 import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
@@ -29,6 +30,7 @@ export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): Re
         <Card style={styles.panel}>
           <StageStepper propagation={propagation} />
           <Facts detail={detail} />
+          <RootingTimeInsight propagation={propagation} />
         </Card>
       </View>
       <StatusCards detail={detail} />
