@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,12 +14,22 @@ interface SuggestionRowProps {
   onPress: () => void;
 }
 
+function describeMatch(
+  t: TFunction,
+  { otherName, commonName, isGenus }: Suggestion,
+): string | null {
+  if (otherName !== null) {
+    return t('species.alsoCalled', { name: otherName });
+  }
+  return isGenus && commonName === null ? t('species.anyKind') : null;
+}
+
 export function SuggestionRow({ suggestion, onPress }: SuggestionRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { species, speciesKey, commonName, otherName, isUsedBefore } = suggestion;
-  const otherNameText = otherName === null ? null : t('species.alsoCalled', { name: otherName });
-  const label = [commonName, species, otherNameText, isUsedBefore && t('species.usedBefore')]
+  const { species, speciesKey, commonName, isUsedBefore } = suggestion;
+  const note = describeMatch(t, suggestion);
+  const label = [commonName, species, note, isUsedBefore && t('species.usedBefore')]
     .filter(Boolean)
     .join(', ');
   return (
@@ -32,9 +43,9 @@ export function SuggestionRow({ suggestion, onPress }: SuggestionRowProps): Reac
             {species}
           </AppText>
         )}
-        {otherNameText !== null && (
-          <AppText variant="caption" color="accent">
-            {otherNameText}
+        {note !== null && (
+          <AppText variant="detail" color="secondaryText">
+            {note}
           </AppText>
         )}
       </View>

@@ -12,6 +12,7 @@ export interface Suggestion extends UsedSpecies {
   commonName: string | null;
   /** The name that matched the query, when it is neither `commonName` nor `species`. */
   otherName: string | null;
+  isGenus: boolean;
   isUsedBefore: boolean;
 }
 
@@ -23,12 +24,20 @@ function createListSuggestion(match: SpeciesMatch, isUsedBefore: boolean): Sugge
     speciesKey: id,
     commonName: commonName === scientificName ? null : commonName,
     otherName: [commonName, scientificName].includes(matchedName) ? null : matchedName,
+    isGenus: !scientificName.includes(' '),
     isUsedBefore,
   };
 }
 
 function createFreeTextSuggestion({ species }: UsedSpecies): Suggestion {
-  return { species, speciesKey: null, commonName: null, otherName: null, isUsedBefore: true };
+  return {
+    species,
+    speciesKey: null,
+    commonName: null,
+    otherName: null,
+    isGenus: false,
+    isUsedBefore: true,
+  };
 }
 
 function resolveSpeciesKey({ species, speciesKey }: UsedSpecies): number | null {
