@@ -1,18 +1,13 @@
 import type { ExportedPhoto } from '../../database/exportQueries';
 import { truncateText } from '../../domain/text';
 import { t } from '../../i18n/i18n';
+import type { PhotoEntry } from '../shareArchive';
 
 /** At up to 4 bytes each, this leaves 55 of a file name's 255 bytes for the numbers and the date. */
 const MAX_NAME_CODE_POINTS = 50;
 const UNSAFE_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
 /** Apostrophes, and the variation selector of an emoji, which is a mark. */
 const OMITTED_CHARACTERS_PATTERN = /['’]|\uFE0F/g;
-
-export interface PhotoEntry {
-  localUri: string;
-  directoryName: string;
-  fileName: string;
-}
 
 /** Keeps the letters and digits of any script. The result can be empty. */
 function sanitizeName(name: string): string {
@@ -37,7 +32,10 @@ function buildOwnerLabel({ jarNumber, ownerName }: ExportedPhoto): string {
  * Names each photo like `0042 Basil/0042 Basil 2027-03-10 001.jpg`. The last number counts within
  * the directory, which makes the name unique on a case-insensitive file system too.
  */
-export function buildPhotoEntries(photos: readonly ExportedPhoto[]): PhotoEntry[] {
+export function buildPhotoEntries(
+  photos: readonly ExportedPhoto[],
+  rootDirectory: string,
+): PhotoEntry[] {
   const fileCounts = new Map<string, number>();
   return photos.map((photo) => {
     const ownerLabel = buildOwnerLabel(photo);
@@ -45,10 +43,7 @@ export function buildPhotoEntries(photos: readonly ExportedPhoto[]): PhotoEntry[
       photo.jarNumber === null ? t('exporting.photos.plantsDirectory') : ownerLabel;
     const sequenceNumber = (fileCounts.get(directoryName) ?? 0) + 1;
     fileCounts.set(directoryName, sequenceNumber);
-    return {
-      localUri: photo.localUri,
-      directoryName,
-      fileName: `${ownerLabel} ${photo.takenDate} ${padNumber(sequenceNumber, 3)}.jpg`,
-    };
+    const fileName = `${ownerLabel} ${photo.takenDate} ${padNumber(sequenceNumber, 3)}.jpg`;
+    return { localUri: photo.localUri, entryPath: `${rootDirectory}/${directoryName}/${fileName}` };
   });
 }

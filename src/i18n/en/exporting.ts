@@ -1,6 +1,7 @@
 export const exporting = {
   title: 'Export',
   failed: 'The export couldn’t be made. Check your free storage and try again.',
+  notEnoughSpace: 'Your phone is too full. Free up {{megabytes, number}} MB, then try again.',
   backupHint:
     'Moving to a new phone? Rootkin can’t read an export back in, so make a backup instead.',
   backupAction: 'Make a backup',
@@ -22,8 +23,6 @@ export const exporting = {
     allMissing: 'Your photos are no longer on this phone, so there are none to export.',
     skipped_one: '{{count}} photo is no longer on this phone and was left out.',
     skipped_other: '{{count, number}} photos are no longer on this phone and were left out.',
-    insufficientStorage:
-      'There isn’t room to pack your photos. Free up {{megabytes, number}} MB and try again.',
     plantsDirectory: 'Plants',
     fallbackName: 'Photo',
   },

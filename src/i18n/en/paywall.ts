@@ -28,8 +28,7 @@ export const paywall = {
   },
   pending:
     'Your purchase is waiting for approval. Premium unlocks as soon as the store confirms it.',
-  nothingToRestore:
-    'No subscription to restore. Check that you’re signed in to the store account you subscribed with.',
+  nothingToRestore: 'No subscription to restore. Is this the store account you subscribed with?',
   subscriber: {
     headline: 'You have Premium',
     manage: 'Manage subscription',

@@ -46,7 +46,7 @@ export function PremiumBenefits({ headline }: { headline: string }): ReactNode {
   return (
     <>
       {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_BANNER && <Banner />}
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant="title" isCentered style={styles.headline}>
         {headline}
       </AppText>
       <View style={styles.benefits}>
@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
   },
   sideIllustration: { width: 100, height: 100 },
   centerIllustration: { width: 124, height: 124 },
-  benefits: { gap: SPACING.sm, paddingLeft: SPACING.sm, paddingVertical: SPACING.xs },
+  headline: { paddingVertical: SPACING.xs },
+  benefits: { gap: SPACING.sm, paddingLeft: SPACING.sm, paddingBottom: SPACING.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   benefitText: { flex: 1 },
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { exportCsv } from '../../../commands/export/exportCsv';
 import { getUserMessage } from '../../../commands/UserFacingError';
 import { useCommand } from '../../../shared/hooks/useCommand';
+import { ActionCard } from '../../../shared/ui/ActionCard';
+import { Button } from '../../../shared/ui/Button';
 import { Notice } from '../../../shared/ui/Notice';
-import { ExportCard } from './ExportCard';
 
 export function CsvExportCard({ propagationCount }: { propagationCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -19,13 +20,19 @@ export function CsvExportCard({ propagationCount }: { propagationCount: number }
   }
 
   return (
-    <ExportCard
-      format="csv"
-      itemCount={propagationCount}
-      isBusy={csvExport.isPending}
-      onExport={startExport}
+    <ActionCard
+      icon="table-large"
+      title={t('exporting.csv.title')}
+      status={t('exporting.csv.summary', { count: propagationCount })}
+      description={t('exporting.csv.description')}
     >
       {errorMessage !== null && <Notice message={errorMessage} isError />}
-    </ExportCard>
+      <Button
+        icon="tray-arrow-up"
+        label={t('exporting.csv.action')}
+        isBusy={csvExport.isPending}
+        onPress={startExport}
+      />
+    </ActionCard>
   );
 }

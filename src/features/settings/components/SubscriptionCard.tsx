@@ -6,7 +6,7 @@ import { useStackNavigation } from '../../../shared/routes';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../../../shared/ui/CardHeading';
 
 interface SubscriptionCardProps {
   isPremium: boolean;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../shared/theme/tokens';
-import { AppText } from '../../../shared/ui/AppText';
-import type { IconName } from '../../../shared/ui/Icon';
-import { IconCircle } from '../../../shared/ui/IconCircle';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 
 interface CardHeadingProps {
   icon: IconName;
