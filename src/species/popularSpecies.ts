@@ -11,6 +11,7 @@ export const POPULAR_SPECIES: ReadonlySet<string> = new Set([
   'Philodendron hederaceum ‘Brasil’',
   'Philodendron hederaceum var. hederaceum',
   'Philodendron erubescens ‘Pink Princess’',
+  'Philodendron gloriosum',
   'Scindapsus pictus',
   'Rhaphidophora tetrasperma',
   'Syngonium podophyllum',

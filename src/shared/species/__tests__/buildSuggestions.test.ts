@@ -19,7 +19,7 @@ it('ranks the entry that the query names exactly above a used species', () => {
 });
 
 it('offers used free text once, however it was capitalized', () => {
-  expect(suggestSpecies('zoes', ['Zoë’s vine', 'zoes VINE'])).toEqual(['Zoë’s vine']);
+  expect(suggestSpecies('renees', ['Renée’s vine', 'renees VINE'])).toEqual(['Renée’s vine']);
 });
 
 it('leaves room for list entries when many used species match', () => {
