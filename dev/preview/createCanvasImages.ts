@@ -1,4 +1,4 @@
-import { captureRef } from 'react-native-view-shot';
+import { toPng } from 'html-to-image';
 import type { Images } from '../../src/services/Images';
 import type { MemoryFileStorage } from '../services/createMemoryFileStorage';
 import { readBlob, writeBlob } from './createIndexedDbFileStorage';
@@ -20,11 +20,15 @@ export function createCanvasImages(fileStorage: MemoryFileStorage): Images {
       );
       return { path, width, height };
     },
-    async captureView(view, size, outputPath) {
-      const dataUri = await captureRef(
-        { current: view },
-        { ...size, format: 'png', result: 'data-uri' },
-      );
+    async captureView(view, { width, height }, outputPath) {
+      if (!(view instanceof HTMLElement)) {
+        throw new Error('view is not an HTMLElement');
+      }
+      const dataUri = await toPng(view, {
+        canvasWidth: width,
+        canvasHeight: height,
+        pixelRatio: 1,
+      });
       await writeBlob(fileStorage, outputPath, await (await fetch(dataUri)).blob());
     },
     clearCaches: () => Promise.resolve(),

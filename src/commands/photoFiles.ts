@@ -1,3 +1,4 @@
+import { isKeptByRestorePoint } from '../database/restorePointRepository';
 import type { FileStorage } from '../services/FileStorage';
 import type { AppContext } from './AppContext';
 
@@ -5,15 +6,22 @@ export function getPhotoPath(fileStorage: FileStorage, localUri: string): string
   return `${fileStorage.documentDirectory}/${localUri}`;
 }
 
-/** For files that no row refers to. A failure is logged, because the write itself is complete. */
+/**
+ * For files that no row refers to, outside a transaction. A file that a restore point needs remains.
+ * A failure is logged, because the write itself is complete.
+ */
 export async function deletePhotoFiles(
-  { fileStorage, crashReporter }: AppContext,
+  { database, fileStorage, crashReporter }: AppContext,
   localUris: readonly string[],
 ): Promise<void> {
   for (const localUri of localUris) {
-    await fileStorage
-      .deletePath(getPhotoPath(fileStorage, localUri))
-      .catch(crashReporter.recordError);
+    try {
+      if (!(await isKeptByRestorePoint(database, localUri))) {
+        await fileStorage.deletePath(getPhotoPath(fileStorage, localUri));
+      }
+    } catch (error) {
+      crashReporter.recordError(error);
+    }
   }
 }
 

@@ -14,8 +14,7 @@ import {
 import { assertNotInFuture } from '../propagations/dateAssertions';
 import { UserFacingError } from '../UserFacingError';
 
-const editPhotoSchema = z.object({
-  photoId: z.string(),
+export const photoFieldsSchema = z.object({
   caption: createTextSchema(TEXT_LIMITS.caption),
   takenDate: calendarDateSchema,
 });
@@ -23,9 +22,9 @@ const editPhotoSchema = z.object({
 /** `takenDate` can be before the start date, for a photo of the stem before it was cut. */
 export async function editPhoto(
   context: AppContext,
-  input: z.input<typeof editPhotoSchema>,
+  { photoId, ...fields }: z.input<typeof photoFieldsSchema> & { photoId: string },
 ): Promise<void> {
-  const { photoId, caption, takenDate } = parseInput(editPhotoSchema, input);
+  const { caption, takenDate } = parseInput(photoFieldsSchema, fields);
   await commitWrite(context, async (transaction) => {
     const photo = await findPhoto(transaction, photoId);
     if (!photo) {

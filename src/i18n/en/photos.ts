@@ -39,6 +39,40 @@ export const photos = {
     message: 'A cutting holds up to {{limit}} photos. Delete some to make room for new ones.',
     remaining: 'Pick up to {{remainingCount}}. A cutting holds {{limit}} photos.',
   },
+  viewer: {
+    position: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    addCaption: 'Add a caption',
+    missingFile: 'Its file is no longer on this phone. A backup that has it can bring it back.',
+  },
+  edit: {
+    title: 'Edit caption and date',
+    caption: 'Caption',
+    captionPlaceholder: 'What has changed?',
+    takenDate: 'Date taken',
+  },
+  delete: {
+    action: 'Delete photo',
+    title: 'Delete this photo?',
+    message: 'It will be removed from this cutting’s timeline. This can’t be undone.',
+  },
+  pair: {
+    before: { label: 'Before', choose: 'Choose the before photo' },
+    after: { label: 'After', choose: 'Choose the after photo' },
+  },
+  compare: {
+    title: 'Compare',
+    sameDay: 'Taken on the same day',
+    daysApart_one: '{{count}} day apart',
+    daysApart_other: '{{count, number}} days apart',
+    divider: 'Divider between the two photos',
+    dividerValue: '{{percent}}% of the earlier photo',
+    tooFew: {
+      title: 'It takes two photos',
+      message: 'Add another photo to the timeline to see how this cutting has grown.',
+    },
+  },
   errors: {
     unreadable:
       'A photo couldn’t be read. If it’s kept in the cloud, open it in your photo library first, or choose another.',
