@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { requireNativeModule } from 'expo';
 import { FREE_ENTITLEMENT, type StoreEntitlement } from '../domain/entitlement';
 import { estimateExpirationTime } from '../domain/subscriptionExpiration';
@@ -6,6 +7,7 @@ import {
   type Plan,
   type PlanId,
   PRODUCT_IDS,
+  type PurchaseResult,
   StoreUnavailable,
 } from '../services/Billing';
 import type { Clock } from '../services/Clock';
@@ -54,6 +56,9 @@ function buildEntitlement(
 
 export function createStoreBilling(clock: Clock): Billing {
   const store = requireNativeModule<StoreBillingModule>('StoreBilling');
+  // Closing the purchase sheet returns the app to the foreground, which refreshes the entitlement.
+  // That refresh waits for the purchase, so that it cannot replace it with an earlier answer.
+  const entitlementMutex = new Mutex();
 
   async function getPlans(): Promise<Plan[]> {
     const productIds = Object.values(PRODUCT_IDS);
@@ -68,7 +73,7 @@ export function createStoreBilling(clock: Clock): Billing {
     return plans;
   }
 
-  async function currentEntitlement(): Promise<StoreEntitlement> {
+  async function fetchEntitlement(): Promise<StoreEntitlement> {
     const subscriptions = await store.listActiveSubscriptions().catch(throwStoreUnavailable);
     for (const planId of PLAN_IDS) {
       const subscription = subscriptions.find(({ productId }) => productId === PRODUCT_IDS[planId]);
@@ -81,22 +86,26 @@ export function createStoreBilling(clock: Clock): Billing {
     return FREE_ENTITLEMENT;
   }
 
+  async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
+    const status = await store.purchaseProduct(PRODUCT_IDS[planId]).catch(throwStoreUnavailable);
+    if (status !== 'purchased') {
+      return { status };
+    }
+    // A second request could fail after the user has paid. The next refresh corrects expiresAt.
+    const purchaseTime = clock.getCurrentTime();
+    return { status, ...buildEntitlement(planId, { purchaseTime }, purchaseTime) };
+  }
+
+  async function restorePurchases(): Promise<StoreEntitlement> {
+    await store.syncPurchases().catch(throwStoreUnavailable);
+    return fetchEntitlement();
+  }
+
   return {
     getPlans,
-    currentEntitlement,
-    async purchase(planId) {
-      const status = await store.purchaseProduct(PRODUCT_IDS[planId]).catch(throwStoreUnavailable);
-      if (status !== 'purchased') {
-        return { status };
-      }
-      // A second request could fail after the user has paid. The next refresh corrects expiresAt.
-      const purchaseTime = clock.getCurrentTime();
-      return { status, ...buildEntitlement(planId, { purchaseTime }, purchaseTime) };
-    },
-    async restore() {
-      await store.syncPurchases().catch(throwStoreUnavailable);
-      return currentEntitlement();
-    },
+    purchase: (planId) => entitlementMutex.runExclusive(() => purchasePlan(planId)),
+    restore: () => entitlementMutex.runExclusive(restorePurchases),
+    currentEntitlement: () => entitlementMutex.runExclusive(fetchEntitlement),
     subscribeToEntitlementChanges(listener) {
       const subscription = store.addListener('onPurchasesChanged', listener);
       return () => subscription.remove();
