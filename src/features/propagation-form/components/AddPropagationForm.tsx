@@ -10,9 +10,9 @@ import {
 } from '../../../commands/propagations/createPropagations';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
 import { useStackNavigation } from '../../../shared/routes';
+import { CommandForm } from '../../../shared/ui/form/CommandForm';
 import { FieldRow } from '../../../shared/ui/form/FieldRow';
 import { BatchNotice, CountField } from './BatchFields';
-import { CommandForm } from './CommandForm';
 import { IdentityFields } from './IdentityFields';
 import { LastWaterChangeField } from './LastWaterChangeField';
 import { MethodField } from './MethodField';

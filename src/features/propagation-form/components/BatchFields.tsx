@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { CreatePropagationsInput } from '../../../commands/propagations/createPropagations';
 import { getDefaultNickname } from '../../../commands/propagations/propagationFields';
 import { BATCH_SIZE, buildBatchNickname } from '../../../domain/batch';
-import { FREE_PROPAGATION_LIMIT } from '../../../domain/entitlement';
 import { useRemainingSlots } from '../../../shared/hooks/useRemainingSlots';
 import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
@@ -45,10 +44,7 @@ export function BatchNotice(): ReactNode {
   if (count > remainingSlots) {
     return (
       <Notice
-        message={t('form.freeLimit.slotsLeft', {
-          count: remainingSlots,
-          limit: FREE_PROPAGATION_LIMIT,
-        })}
+        message={t('form.freeLimit.slotsLeft', { count: remainingSlots })}
         action={
           <Button
             variant="secondary"

@@ -7,7 +7,7 @@ import {
 } from '../../../commands/propagations/propagationFields';
 import { PhotoField } from '../../../shared/photos/PhotoField';
 import { SpeciesField } from '../../../shared/species/SpeciesField';
-import { useSpeciesController } from '../hooks/useSpeciesController';
+import { useSpeciesController } from '../../../shared/species/useSpeciesController';
 import { FormTextField } from './FormTextField';
 
 /** The photo, species and nickname. */

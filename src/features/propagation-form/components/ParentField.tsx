@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import type { PropagationFields } from '../../../commands/propagations/propagationFields';
 import type { Plant } from '../../../domain/plant';
 import { ParentPlantField } from '../../../shared/plants/ParentPlantField';
-import { useSpeciesController } from '../hooks/useSpeciesController';
+import { useSpeciesController } from '../../../shared/species/useSpeciesController';
 
 /** Choosing a parent also fills an empty species. */
 export function ParentField({ propagationId }: { propagationId?: string }): ReactNode {

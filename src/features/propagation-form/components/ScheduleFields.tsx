@@ -8,7 +8,7 @@ import { WaterIntervalField } from '../../../shared/propagations/WaterIntervalFi
 import { DateField } from '../../../shared/ui/form/DateField';
 import { FieldRow } from '../../../shared/ui/form/FieldRow';
 
-type ScheduleValues = PropagationFields & Pick<Propagation, LifecycleDateField>;
+type ScheduleValues = PropagationFields & Pick<Propagation, LifecycleDateField | 'lastWaterChange'>;
 
 /** The water interval, for the water method only, and a date picker for each of `dateFields`. */
 export function ScheduleFields({ dateFields }: { dateFields: LifecycleDateField[] }): ReactNode {
@@ -38,7 +38,7 @@ export function ScheduleFields({ dateFields }: { dateFields: LifecycleDateField[
               error={fieldState.error?.message}
               onChange={(date) => {
                 // Changing either date of a conflict can resolve it.
-                clearErrors(dateFields);
+                clearErrors([...dateFields, 'lastWaterChange']);
                 field.onChange(date);
               }}
             />

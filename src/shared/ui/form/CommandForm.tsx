@@ -9,10 +9,10 @@ import {
 import { Keyboard } from 'react-native';
 import type { AppContext } from '../../../commands/AppContext';
 import { getUserMessage, UserFacingError } from '../../../commands/UserFacingError';
-import { useCommand } from '../../../shared/hooks/useCommand';
-import { useSnackbar } from '../../../shared/hooks/useSnackbar';
-import { FormLayout } from '../../../shared/ui/form/FormLayout';
-import { useDiscardGuard } from '../../../shared/ui/form/useDiscardGuard';
+import { useCommand } from '../../hooks/useCommand';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { FormLayout } from './FormLayout';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface CommandFormProps<Values extends FieldValues, Result> {
   form: UseFormReturn<Values>;

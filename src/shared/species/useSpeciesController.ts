@@ -1,7 +1,7 @@
 import { type RefCallBack, useController } from 'react-hook-form';
-import type { PropagationFields } from '../../../commands/propagations/propagationFields';
+import type { Propagation } from '../../domain/propagation';
 
-type SpeciesValue = Pick<PropagationFields, 'species' | 'speciesKey'>;
+type SpeciesValue = Pick<Propagation, 'species' | 'speciesKey'>;
 
 interface SpeciesController {
   value: SpeciesValue;
@@ -12,8 +12,8 @@ interface SpeciesController {
 
 /** Treats `species` and `speciesKey` as one form value, because they always change together. */
 export function useSpeciesController(): SpeciesController {
-  const text = useController<PropagationFields, 'species'>({ name: 'species' });
-  const key = useController<PropagationFields, 'speciesKey'>({ name: 'speciesKey' });
+  const text = useController<SpeciesValue, 'species'>({ name: 'species' });
+  const key = useController<SpeciesValue, 'speciesKey'>({ name: 'speciesKey' });
   return {
     value: { species: text.field.value, speciesKey: key.field.value },
     onChange({ species, speciesKey }) {
