@@ -17,6 +17,7 @@ import { calendarDateSchema, parseInput } from '../inputSchemas';
 import { addPhotos } from '../photos/addPhotos';
 import { assertValidParent } from '../plants/assertValidParent';
 import { UserFacingError } from '../UserFacingError';
+import { deleteMoveWaterLog } from './methodChanges';
 import { propagationFieldsSchema, resolvePropagationFields } from './propagationFields';
 import { commitPropagationWrite, savePropagation } from './savePropagation';
 import { applyWaterChange } from './waterChanges';
@@ -74,6 +75,7 @@ async function correctLatestMethodChange(
     return;
   }
   await deleteMethodChangeRow(transaction, latestChange.id);
+  await deleteMoveWaterLog(context, transaction, latestChange);
   if (latestChange.fromMethod === corrected.method) {
     return;
   }
