@@ -2,8 +2,7 @@ export const stats = {
   title: 'Stats',
   empty: {
     title: 'Not enough data',
-    message:
-      'Your success rates appear once a cutting is established or marked failed. Keep going: every one counts.',
+    message: 'Your success rates appear once a cutting is established or marked failed.',
     action: 'See my cuttings',
   },
   percent: '{{percent}}%',
@@ -23,7 +22,7 @@ export const stats = {
   },
   methods: {
     title: 'By method',
-    description: 'Established, out of those that finished',
+    description: 'Of those that were established or failed',
     creditNote:
       'A cutting counts for the method it rooted in, or the one it started in if it never rooted.',
   },

@@ -13,50 +13,47 @@ export interface BarRowProps {
   name: string;
   scientificName?: string;
   /** The counts behind the value. */
-  detail: string;
+  details?: readonly string[];
   value: string;
   /** The length of the bar, from 0 to 100. */
   fillPercent: number;
   color: string;
-  /** Replaces `value` and `detail` for a screen reader. */
+  /** Replaces `value` for a screen reader. */
   spokenValue?: string;
   onPress?: () => void;
 }
 
-/** One labelled bar of a horizontal bar chart. */
+/** One labelled bar of a horizontal bar chart. A single detail shares the line of the name. */
 export function BarRow({
   name,
   scientificName,
-  detail,
+  details = [],
   value,
   fillPercent,
   color,
-  spokenValue = `${value}, ${detail}`,
+  spokenValue = value,
   onPress,
 }: BarRowProps): ReactNode {
   const { colors } = useTheme();
-  const rowProps = { 'aria-label': `${name}: ${spokenValue}`, style: styles.row };
+  const label = `${name}: ${[spokenValue, ...details].join(', ')}`;
+  const rowProps = { 'aria-label': label, style: styles.row };
   const content = (
     <>
       <View style={styles.labels}>
-        <View style={styles.names}>
-          <AppText variant="strong" numberOfLines={2} style={onPress ? styles.line : styles.inline}>
+        <View style={[styles.text, details.length === 1 && styles.singleLine]}>
+          <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
           {scientificName !== undefined && (
-            <AppText
-              variant="detail"
-              color="secondaryText"
-              isItalic
-              numberOfLines={1}
-              style={styles.line}
-            >
+            <AppText variant="detail" color="secondaryText" isItalic numberOfLines={1}>
               {scientificName}
             </AppText>
           )}
-          <AppText variant="caption" color="secondaryText" style={styles.inline}>
-            {detail}
-          </AppText>
+          {details.length > 0 && (
+            <AppText variant="caption" color="secondaryText">
+              {details.join(' · ')}
+            </AppText>
+          )}
         </View>
         <AppText variant="strong">{value}</AppText>
         {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
@@ -82,13 +79,11 @@ export function BarRow({
 const styles = StyleSheet.create({
   row: { gap: 6 },
   labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  names: {
-    flex: 1,
+  text: { flex: 1 },
+  singleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  line: { width: '100%' },
-  inline: { maxWidth: '100%' },
 });

@@ -19,23 +19,19 @@ export function FailureReasonsCard({ reasons, failedCount }: FailureReasonsCardP
   }
   return (
     <StatsCard title={t('stats.failures.title')} description={t('stats.failures.description')}>
-      {reasons.map(({ failureReason, count }) => {
-        const percent = Math.round((100 * count) / failedCount);
-        return (
-          <BarRow
-            key={failureReason ?? 'none'}
-            name={t(
-              failureReason
-                ? `propagation.failureReasons.${failureReason}`
-                : 'stats.failures.noReason',
-            )}
-            detail={t('stats.fraction', { part: count, total: failedCount })}
-            value={t('stats.percent', { percent })}
-            fillPercent={percent}
-            color={seriesColors.failed}
-          />
-        );
-      })}
+      {reasons.map(({ failureReason, count }) => (
+        <BarRow
+          key={failureReason ?? 'none'}
+          name={t(
+            failureReason
+              ? `propagation.failureReasons.${failureReason}`
+              : 'stats.failures.noReason',
+          )}
+          value={t('stats.fraction', { part: count, total: failedCount })}
+          fillPercent={(100 * count) / failedCount}
+          color={seriesColors.failed}
+        />
+      ))}
     </StatsCard>
   );
 }

@@ -34,7 +34,7 @@ function Bar({ count, maxCount, color }: BarProps): ReactNode {
   const height = Math.max(BAR_HEIGHT.min, (BAR_HEIGHT.max * count) / maxCount);
   return (
     <View style={styles.bar}>
-      {count > 0 && maxCount <= MAX_LABELLED_COUNT && (
+      {maxCount <= MAX_LABELLED_COUNT && (
         <AppText variant="caption" allowFontScaling={false} isCentered style={styles.count}>
           {count}
         </AppText>

@@ -22,7 +22,7 @@ export function RootingTimesCard({ methods }: { methods: readonly MethodTotals[]
         <BarRow
           key={method}
           name={t(`propagation.methods.${method}`)}
-          detail={t('common.cuttingCount', { count: rootedCount })}
+          details={[t('common.cuttingCount', { count: rootedCount })]}
           value={t('common.dayCount', { count: averageDays })}
           fillPercent={(100 * averageDays) / maxDays}
           color={METHOD_COLORS[method]}

@@ -19,22 +19,21 @@ export function SuccessRateRow({
 }: SuccessRateRowProps): ReactNode {
   const { t } = useTranslation();
   const percent = calculateSuccessPercent(totals);
-  const rate = formatSuccessRate(percent);
-  const outcomes = { part: totals.succeededCount, total: countOutcomes(totals) };
-  const details = [outcomes.total === 0 ? t('stats.noneFinished') : t('stats.fraction', outcomes)];
-  const spokenParts = [
-    percent === null ? t('stats.tooFewForRate') : rate,
-    t('stats.establishedFraction', outcomes),
-  ];
-  const rootedDetails = showsRootedCount
-    ? [t('stats.rootedFraction', { part: totals.rootedCount, total: totals.propagationCount })]
-    : [];
+  const outcomeCount = countOutcomes(totals);
+  const established =
+    outcomeCount === 0
+      ? t('stats.noneFinished')
+      : t('stats.establishedFraction', { part: totals.succeededCount, total: outcomeCount });
+  const rooted = t('stats.rootedFraction', {
+    part: totals.rootedCount,
+    total: totals.propagationCount,
+  });
   return (
     <BarRow
       {...rowProps}
-      value={rate}
-      detail={[...details, ...rootedDetails].join(' · ')}
-      spokenValue={[...spokenParts, ...rootedDetails].join(', ')}
+      value={formatSuccessRate(percent)}
+      spokenValue={percent === null ? t('stats.tooFewForRate') : undefined}
+      details={showsRootedCount ? [established, rooted] : [established]}
       fillPercent={percent ?? 0}
     />
   );
