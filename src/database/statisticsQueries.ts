@@ -1,4 +1,4 @@
-import type { FailureReason } from '../domain/propagation';
+import type { FailureReason, Method } from '../domain/propagation';
 import type { MethodTotals } from '../domain/statistics';
 import type { MonthlyCounts } from '../domain/statisticsByMonth';
 import type { SpeciesTotals } from '../domain/statisticsBySpecies';
@@ -33,6 +33,17 @@ export interface SpeciesFilter {
 export interface FailureReasonCount {
   failureReason: FailureReason | null;
   count: number;
+}
+
+export async function findCreditedMethod(
+  executor: SqlExecutor,
+  propagationId: string,
+): Promise<Method | null> {
+  const row = await executor.selectFirstRow<{ method: Method }>(
+    `SELECT ${CREDITED_METHOD_SQL} AS method FROM propagations WHERE id = ?`,
+    [propagationId],
+  );
+  return row?.method ?? null;
 }
 
 function buildMethodTotalsQuery(whereClause = ''): string {

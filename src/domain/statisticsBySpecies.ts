@@ -1,8 +1,6 @@
-import type { Propagation } from './propagation';
+import type { SpeciesIdentity } from './species';
 import { countOutcomes, sumTotals, type Totals } from './statistics';
 import { normalizeText } from './text';
-
-export type SpeciesIdentity = Pick<Propagation, 'species' | 'speciesKey'>;
 
 export interface SpeciesTotals extends SpeciesIdentity, Totals {}
 

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { SpeciesIdentity } from '../domain/species';
 
 export type TabParamList = {
   Home: undefined;
@@ -24,7 +25,7 @@ export type StackParamList = {
   EditPlant: { plantId: string };
   PlantDetail: { plantId: string };
   AllSpeciesStats: undefined;
-  SpeciesStats: { species: string; speciesKey: number | null };
+  SpeciesStats: SpeciesIdentity;
   Paywall: undefined;
   Export: undefined;
   Backup: undefined;

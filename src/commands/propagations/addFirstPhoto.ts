@@ -7,7 +7,8 @@ import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { deletePhotoFiles } from '../photoFiles';
 import { copyStoredPhoto, storePickedPhoto } from '../photos/photoStorage';
-import { getUserMessage, UserFacingError } from '../UserFacingError';
+import { recordUnexpectedError } from '../recordUnexpectedError';
+import { getUserMessage } from '../UserFacingError';
 
 /**
  * Resizes `pickedPhoto` once and gives each new propagation its own file, or none of them. Never
@@ -31,9 +32,7 @@ export async function addFirstPhoto(
     await commitWrite(context, (transaction) => insertPhotos(transaction, photos));
     return null;
   } catch (error) {
-    if (!(error instanceof UserFacingError)) {
-      context.crashReporter.recordError(error);
-    }
+    recordUnexpectedError(context, error);
     const writtenUris = photos.map((photo) => photo.localUri);
     await deletePhotoFiles(context, writtenUris);
     return getUserMessage(error, t('photos.errors.saveFailed'));

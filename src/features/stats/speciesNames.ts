@@ -1,4 +1,4 @@
-import type { SpeciesIdentity } from '../../domain/statisticsBySpecies';
+import type { SpeciesIdentity } from '../../domain/species';
 import { normalizeText } from '../../domain/text';
 import { findSpeciesById, listSpeciesNames } from '../../species/speciesCatalog';
 

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { listSpeciesMethodTotals } from '../../database/statisticsQueries';
 import type { MethodTotals } from '../../domain/statistics';
-import type { SpeciesIdentity } from '../../domain/statisticsBySpecies';
+import type { SpeciesIdentity } from '../../domain/species';
 import { normalizeText } from '../../domain/text';
 import { findSpeciesById, findSpeciesByName, listSpeciesNames } from '../../species/speciesCatalog';
 
@@ -11,8 +11,9 @@ export function resolveGroupSpeciesKey({ species, speciesKey }: SpeciesIdentity)
     return speciesKey;
   }
   const entry = findSpeciesByName(species);
+  const normalizedSpecies = normalizeText(species);
   // findSpeciesByName also ignores punctuation, which the normalizedSpecies column keeps.
-  return entry && listSpeciesNames(entry).map(normalizeText).includes(normalizeText(species))
+  return entry && listSpeciesNames(entry).some((name) => normalizeText(name) === normalizedSpecies)
     ? entry.id
     : null;
 }

@@ -1,19 +1,17 @@
 import { type RefCallBack, useController } from 'react-hook-form';
-import type { Propagation } from '../../domain/propagation';
-
-type SpeciesValue = Pick<Propagation, 'species' | 'speciesKey'>;
+import type { SpeciesIdentity } from '../../domain/species';
 
 interface SpeciesController {
-  value: SpeciesValue;
-  onChange: (value: SpeciesValue) => void;
+  value: SpeciesIdentity;
+  onChange: (value: SpeciesIdentity) => void;
   error: string | undefined;
   ref: RefCallBack;
 }
 
 /** Treats `species` and `speciesKey` as one form value, because they always change together. */
 export function useSpeciesController(): SpeciesController {
-  const text = useController<SpeciesValue, 'species'>({ name: 'species' });
-  const key = useController<SpeciesValue, 'speciesKey'>({ name: 'speciesKey' });
+  const text = useController<SpeciesIdentity, 'species'>({ name: 'species' });
+  const key = useController<SpeciesIdentity, 'speciesKey'>({ name: 'speciesKey' });
   return {
     value: { species: text.field.value, speciesKey: key.field.value },
     onChange({ species, speciesKey }) {
