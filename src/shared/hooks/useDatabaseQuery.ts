@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { AppContext } from '../../commands/AppContext';
 import { useAppContext } from './useAppContext';
 
@@ -24,6 +24,11 @@ export function useDatabaseQuery<Data>(
     queryFn: () => readData(context),
     subscribed: useIsFocused(),
     enabled,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    // The cache drops a hidden screen's query after a while. Its last result keeps the content, and
+    // the state in it, mounted until the new read arrives.
+    placeholderData: (previousData, previousQuery) =>
+      keepsPreviousData || previousQuery?.queryHash === hashKey(queryKey)
+        ? previousData
+        : undefined,
   });
 }
