@@ -62,6 +62,10 @@ export function summarizeRecords({
   };
 }
 
+export function isCollectionEmpty({ propagationCount, plantCount }: CollectionSummary): boolean {
+  return propagationCount === 0 && plantCount === 0;
+}
+
 export async function loadRecords(
   loadTable: <Table extends RecordTable>(table: Table) => Promise<RecordTypes[Table][]>,
 ): Promise<CollectionRecords> {
