@@ -48,9 +48,12 @@ export function createFileInputPhotoPicker(fileStorage: MemoryFileStorage): Phot
 
 export function createFileInputDocumentPicker(fileStorage: MemoryFileStorage): DocumentPicker {
   return {
-    async pickFile() {
+    async pickFile(outputPath) {
       const [path] = await uploadFiles(fileStorage, {});
-      return path ?? null;
+      if (path !== undefined) {
+        await fileStorage.movePath(path, outputPath);
+      }
+      return path !== undefined;
     },
   };
 }

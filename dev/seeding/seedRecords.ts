@@ -94,3 +94,12 @@ export async function seedPhoto(
   });
   return photo;
 }
+
+export async function seedUnreadableDatabase({
+  database,
+  databaseDriver,
+  fileStorage,
+}: SeedContext): Promise<void> {
+  await database.close();
+  fileStorage.writeBytes(databaseDriver.databasePath, strToU8('not a database file '.repeat(100)));
+}

@@ -10,6 +10,7 @@ import { AppReactContext } from '../shared/hooks/useAppContext';
 import { CurrentDateProvider } from './providers/CurrentDateProvider';
 import { useAppQueryClient } from './providers/useAppQueryClient';
 import { CrashScreen } from './startup/CrashScreen';
+import { RestoreRecovery } from './startup/RestoreRecovery';
 import { Startup } from './startup/Startup';
 
 export function App({ context }: { context: AppContext }): ReactNode {
@@ -25,7 +26,9 @@ export function App({ context }: { context: AppContext }): ReactNode {
                 onError={context.crashReporter.recordError}
               >
                 <CurrentDateProvider>
-                  <Startup />
+                  <RestoreRecovery>
+                    <Startup />
+                  </RestoreRecovery>
                 </CurrentDateProvider>
               </ErrorBoundary>
             </KeyboardProvider>

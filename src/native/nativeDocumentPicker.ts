@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import type { DocumentPicker } from '../services/DocumentPicker';
+import { nativeFileStorage } from './nativeFileStorage';
 import { convertUriToPath } from './paths';
 
 async function pickFileUri(): Promise<string | null> {
@@ -16,10 +17,10 @@ async function pickFileUri(): Promise<string | null> {
 }
 
 export const nativeDocumentPicker: DocumentPicker = {
-  async pickFile() {
+  async pickFile(outputPath) {
     const uri = await pickFileUri();
     if (uri === null) {
-      return null;
+      return false;
     }
     const [copy] = await keepLocalCopy({
       files: [{ uri, fileName: 'picked-document' }],
@@ -28,6 +29,7 @@ export const nativeDocumentPicker: DocumentPicker = {
     if (copy.status !== 'success') {
       throw new Error(`keepLocalCopy returned status "${copy.status}"`);
     }
-    return convertUriToPath(copy.localUri);
+    await nativeFileStorage.movePath(convertUriToPath(copy.localUri), outputPath);
+    return true;
   },
 };

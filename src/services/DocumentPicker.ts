@@ -1,4 +1,4 @@
 export interface DocumentPicker {
-  /** Returns the path of a copy in the cache directory, or null when the user cancels. */
-  pickFile: () => Promise<string | null>;
+  /** Copies the file that the user picks to a new file. Returns false when the user cancels. */
+  pickFile: (outputPath: string) => Promise<boolean>;
 }

@@ -9,13 +9,11 @@ export interface FakeDocumentPicker extends DocumentPicker {
 export function createFakeDocumentPicker(fileStorage: MemoryFileStorage): FakeDocumentPicker {
   const documentPicker: FakeDocumentPicker = {
     selectedBytes: null,
-    pickFile: convertToAsync(() => {
-      if (!documentPicker.selectedBytes) {
-        return null;
+    pickFile: convertToAsync((outputPath) => {
+      if (documentPicker.selectedBytes) {
+        fileStorage.writeBytes(outputPath, documentPicker.selectedBytes);
       }
-      const path = `${fileStorage.cacheDirectory}/picked-document`;
-      fileStorage.writeBytes(path, documentPicker.selectedBytes);
-      return path;
+      return documentPicker.selectedBytes !== null;
     }),
   };
   return documentPicker;

@@ -9,6 +9,16 @@ import { type LinkTarget, parseDeepLink } from './deepLinks';
 
 type RootNavigation = NavigationContainerRef<StackParamList>;
 
+function openPropagationDetail(navigation: RootNavigation, propagationId: string): void {
+  const route = navigation.getCurrentRoute();
+  const isOpen =
+    route?.name === 'PropagationDetail' && route.params.propagationId === propagationId;
+  if (!isOpen) {
+    // `navigate` would reuse another propagation's Detail screen, and any sheet that is open on it.
+    navigation.dispatch(StackActions.push('PropagationDetail', { propagationId }));
+  }
+}
+
 async function openTarget(
   { database }: AppContext,
   navigation: RootNavigation,
@@ -20,10 +30,7 @@ async function openTarget(
     target.screen === 'propagation' &&
     (await findPropagation(database, target.propagationId))
   ) {
-    // `navigate` would reuse an open Detail screen, and with it any sheet for another propagation.
-    navigation.dispatch(
-      StackActions.push('PropagationDetail', { propagationId: target.propagationId }),
-    );
+    openPropagationDetail(navigation, target.propagationId);
   } else {
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }

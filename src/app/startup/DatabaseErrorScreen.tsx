@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 import { NewerDatabaseError } from '../../database/openMigratedConnection';
+import { RestoreButton } from '../../features/backup/components/RestoreButton';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
 import { MessageState } from '../../shared/ui/states/MessageState';
@@ -14,14 +16,19 @@ export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps
   const { t } = useTranslation();
   const cause = error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed';
   return (
-    <Screen>
-      <MessageState
-        icon="database-alert-outline"
-        title={t(`app.${cause}.title`)}
-        message={t(`app.${cause}.message`)}
-      >
-        <Button label={t('common.tryAgain')} onPress={onRetry} />
-      </MessageState>
-    </Screen>
+    <Portal.Host>
+      <Screen>
+        <MessageState
+          icon="database-alert-outline"
+          title={t(`app.${cause}.title`)}
+          message={t(`app.${cause}.message`)}
+        >
+          <Button label={t('common.tryAgain')} onPress={onRetry} />
+          {cause === 'databaseFailed' && (
+            <RestoreButton label={t('backup.restore.recoveryAction')} />
+          )}
+        </MessageState>
+      </Screen>
+    </Portal.Host>
   );
 }

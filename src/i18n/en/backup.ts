@@ -3,7 +3,6 @@ export const backup = {
   summary: '{{cuttings}}, {{plants}} and {{photos}}',
   plantCount_one: '{{count}} plant',
   plantCount_other: '{{count, number}} plants',
-  notEnoughSpace: 'Your phone is too full. Free up {{megabytes, number}} MB, then try again.',
   create: {
     title: 'Back up',
     description:
@@ -50,7 +49,8 @@ export const backup = {
     invalidRecords: 'Some records in that backup are missing or damaged. Try another backup.',
     danglingRecords:
       'Some records in that backup belong to a cutting, plant or photo that isn’t in it. Try another backup.',
-    parentCycle: 'In that backup a plant is its own ancestor, so its family tree can’t be restored.',
+    parentCycle:
+      'In that backup a plant is its own ancestor, so its family tree can’t be restored.',
     unsafePath: 'That backup points to files outside itself, so it isn’t safe to restore.',
     tooLarge:
       'That file is too large. A backup can hold up to 200 GB in a million files, with 500 MB of records.',

@@ -1,11 +1,55 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readIsPremium } from '../../../commands/premium/entitlement';
+import { listRestorePoints } from '../../../database/restorePointRepository';
+import { readSettings } from '../../../database/settingsRepository';
+import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
+import type { ScreenProps } from '../../../shared/routes';
+import { ActionCard } from '../../../shared/ui/ActionCard';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
+import { SectionHeading } from '../../../shared/ui/SectionHeading';
+import { QueryContent } from '../../../shared/ui/states/QueryContent';
+import { CreateBackupCard } from '../components/CreateBackupCard';
+import { RestoreButton } from '../components/RestoreButton';
+import { RestorePointCard } from '../components/RestorePointCard';
 
-export function BackupScreen(): ReactNode {
+const SKELETON_HEIGHTS = [200, 200];
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
+  const { t } = useTranslation();
+  const overview = useDatabaseQuery(['backupOverview'], async ({ database, clock }) => ({
+    isPremium: await readIsPremium(database, clock),
+    settings: await readSettings(database),
+    restorePoints: await listRestorePoints(database),
+  }));
+
   return (
     <Screen>
-      <Header title="Backup" leading="back" />
+      <Header title={t('backup.title')} leading="back" />
+      <QueryContent query={overview} skeletonHeights={SKELETON_HEIGHTS} keepsContentOnError>
+        {({ isPremium, settings, restorePoints }) => (
+          <ScreenScrollView>
+            <CreateBackupCard isPremium={isPremium} lastBackupAt={settings.lastBackupAt} />
+            <ActionCard
+              icon="backup-restore"
+              title={t('backup.restore.title')}
+              status={t('backup.restore.status')}
+              description={t('backup.restore.description')}
+            >
+              <RestoreButton
+                label={t('backup.restore.action')}
+                onRestored={() => navigation.popTo('Tabs', { screen: 'Home' })}
+              />
+            </ActionCard>
+            {restorePoints.length > 0 && <SectionHeading title={t('backup.copies.heading')} />}
+            {restorePoints.map((restorePoint) => (
+              <RestorePointCard key={restorePoint.id} restorePoint={restorePoint} />
+            ))}
+          </ScreenScrollView>
+        )}
+      </QueryContent>
     </Screen>
   );
 }
