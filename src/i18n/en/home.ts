@@ -57,13 +57,13 @@ export const home = {
       message: 'Cuttings move here once they’re established, have failed, or go to a new home.',
     },
     restore: 'Restore from a backup',
-    showAll: 'Show all cuttings',
   },
   noMatch: {
     title: 'No matches',
     search: 'Try another name, species, jar number, location or word from your notes.',
     filters: 'No cutting fits all of that. Try fewer filters.',
     segment: 'Nothing under {{segment}} fits. It may be among your other cuttings.',
+    showAll: 'Show all cuttings',
     searchAll: 'Look in all cuttings',
   },
   selection: {
@@ -88,12 +88,12 @@ export const home = {
     advance: {
       title_one: 'Advance {{count}} cutting',
       title_other: 'Advance {{count, number}} cuttings',
-      message_one: 'It moves on to its next stage.',
-      message_other: 'Each one moves on to its own next stage.',
+      message_one: 'It moves one step on from where it is now.',
+      message_other: 'Each one moves one step on from where it is now.',
       date: 'When did it happen?',
-      confirm: 'Advance',
-      done_one: '{{count}} cutting moved on a stage.',
-      done_other: '{{count, number}} cuttings moved on a stage.',
+      confirm: 'Move to next stage',
+      done_one: '{{count}} cutting reached its next stage.',
+      done_other: '{{count, number}} cuttings reached their next stage.',
     },
     location: {
       title_one: 'Move {{count}} cutting',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { PropagationWithPhoto } from '../../database/propagationRepository';
 import { calculateAgeInDays } from '../../domain/propagation';
 import { useCurrentDate } from '../hooks/useCurrentDate';
@@ -14,6 +14,9 @@ import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { Touchable } from '../ui/Touchable';
 import { describeWaterDue, WaterDueBadge } from './WaterDueBadge';
+
+/** On a narrower window, or with larger text, the thumbnail gives some of its width to the text. */
+const MIN_WIDTH_FOR_SQUARE_THUMBNAIL = 384;
 
 interface PropagationCardProps {
   propagation: PropagationWithPhoto;
@@ -36,6 +39,8 @@ export function PropagationCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useCurrentDate();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SQUARE_THUMBNAIL;
   const { nickname, species, method, stage, nextWaterDue } = propagation;
   const hasFailed = propagation.outcome === 'failed';
   const jarLabel = t('common.jarNumber', { jarNumber: propagation.jarNumber });
@@ -75,11 +80,11 @@ export function PropagationCard({
         <Picture
           photoUri={propagation.photoUri}
           illustration={propagation}
-          style={styles.thumbnail}
+          style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
         />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
               {nickname}
             </AppText>
             <AppText variant="badge" color="secondaryText">
@@ -130,6 +135,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: 0,
   },
   thumbnail: { width: 80, height: 80, borderRadius: 20 },
+  narrowThumbnail: { width: 58 },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   title: { flexShrink: 1 },

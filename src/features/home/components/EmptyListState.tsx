@@ -22,7 +22,7 @@ const SEGMENT_ILLUSTRATIONS: Record<ListSegment, IllustrationSubject> = {
 interface EmptySegmentStateProps {
   segment: ListSegment;
   /** Buttons. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 interface EmptyListStateProps {
@@ -44,44 +44,33 @@ export function EmptySegmentState({ segment, children }: EmptySegmentStateProps)
   );
 }
 
-function NoMatchState({ message, children }: { message: string; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <MessageState icon="magnify-close" title={t('home.noMatch.title')} message={message}>
-        {children}
-      </MessageState>
-    </KeyboardAvoidingView>
-  );
-}
-
 /** Says why the list is empty, and offers the next wider view. */
 export function EmptyListState({ criteria, controls }: EmptyListStateProps): ReactNode {
   const { t } = useTranslation();
   const { segment, filters, searchQuery } = criteria;
   const hasFilters = countActiveFilters(filters) > 0;
-  const resetButton = (
-    <Button variant="secondary" label={t('home.empty.showAll')} onPress={controls.resetCriteria} />
-  );
 
   if (!hasFilters && searchQuery.trim() === '') {
-    return <EmptySegmentState segment={segment}>{resetButton}</EmptySegmentState>;
+    return <EmptySegmentState segment={segment} />;
   }
-  if (segment === 'all') {
-    return (
-      <NoMatchState message={t(hasFilters ? 'home.noMatch.filters' : 'home.noMatch.search')}>
-        {resetButton}
-      </NoMatchState>
-    );
-  }
+  const { message, ...buttonProps } =
+    segment === 'all'
+      ? {
+          message: t(hasFilters ? 'home.noMatch.filters' : 'home.noMatch.search'),
+          label: t('home.noMatch.showAll'),
+          onPress: controls.resetCriteria,
+        }
+      : {
+          message: t('home.noMatch.segment', { segment: t(`home.segments.${segment}`) }),
+          label: t('home.noMatch.searchAll'),
+          onPress: () => controls.updateCriteria({ segment: 'all' }),
+        };
   return (
-    <NoMatchState message={t('home.noMatch.segment', { segment: t(`home.segments.${segment}`) })}>
-      <Button
-        variant="secondary"
-        label={t('home.noMatch.searchAll')}
-        onPress={() => controls.updateCriteria({ segment: 'all' })}
-      />
-    </NoMatchState>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <MessageState icon="magnify" title={t('home.noMatch.title')} message={message}>
+        <Button {...buttonProps} variant="link" />
+      </MessageState>
+    </KeyboardAvoidingView>
   );
 }
 

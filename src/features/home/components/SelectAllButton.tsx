@@ -6,7 +6,7 @@ import { listMatchingPropagationIds } from '../../../database/propagationListQue
 import type { ListCriteria } from '../../../domain/listCriteria';
 import { useCommand } from '../../../shared/hooks/useCommand';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
-import { IconButton } from '../../../shared/ui/IconButton';
+import { Button } from '../../../shared/ui/Button';
 
 interface SelectAllButtonProps {
   criteria: ListCriteria;
@@ -39,9 +39,8 @@ export function SelectAllButton({
   }
 
   return (
-    <IconButton
-      icon="check-all"
-      variant={isAllSelected ? 'primary' : 'default'}
+    <Button
+      variant="link"
       label={t(isAllSelected ? 'home.selection.deselectAll' : 'home.selection.selectAll')}
       onPress={isAllSelected ? () => onSelect([]) : selectAll}
     />
