@@ -11,11 +11,9 @@ export const detail = {
   facts: {
     method: 'Method',
     nextWaterChange: 'Next water change',
-    age: 'Age',
     daysToRoot: 'Days to root',
     parentPlant: 'Parent plant',
     promotedPlant: 'Now a plant',
-    location: 'Location',
   },
   actions: {
     advance: 'Advance stage',

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useRef, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAddPhotos } from '../../../shared/photos/useAddPhotos';
 import { SPACING } from '../../../shared/theme/tokens';
@@ -29,7 +29,20 @@ export const DetailContent = memo(function DetailContent({
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const photoPicker = useAddPhotos(propagation.id);
   const [segment, setSegment] = useState<TimelineSegment>('all');
+  const [minContentHeight, setMinContentHeight] = useState(0);
+  const viewportBottomRef = useRef(0);
   const entries = segment === 'all' ? timeline : timeline.filter(({ kind }) => kind === segment);
+
+  function trackScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    viewportBottomRef.current = contentOffset.y + layoutMeasurement.height;
+    onHeroHiddenChange(contentOffset.y > HERO_VISIBLE_HEIGHT);
+  }
+
+  function selectSegment(newSegment: TimelineSegment): void {
+    // A shorter list would otherwise reduce the scroll offset and move the segments.
+    setMinContentHeight(viewportBottomRef.current);
+    setSegment(newSegment);
+  }
 
   return (
     <>
@@ -62,7 +75,7 @@ export const DetailContent = memo(function DetailContent({
               propagationId={propagation.id}
               photoCount={photos.length}
               segment={segment}
-              onSelectSegment={setSegment}
+              onSelectSegment={selectSegment}
             />
           </View>
         }
@@ -77,10 +90,8 @@ export const DetailContent = memo(function DetailContent({
         }
         // The default would scroll the page whenever an entry is added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={({ nativeEvent }) =>
-          onHeroHiddenChange(nativeEvent.contentOffset.y > HERO_VISIBLE_HEIGHT)
-        }
-        contentContainerStyle={{ paddingBottom }}
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        contentContainerStyle={{ paddingBottom, minHeight: minContentHeight }}
       />
       {photoPicker.overlays}
     </>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plant } from '../../../../domain/plant';
-import { calculateAgeInDays, calculateDaysToRoot } from '../../../../domain/propagation';
-import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
+import { calculateDaysToRoot } from '../../../../domain/propagation';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { METHOD_ICONS, STAGE_ICONS } from '../../../../shared/propagations/icons';
 import { useStackNavigation } from '../../../../shared/routes';
@@ -15,8 +14,7 @@ export function Facts({ detail }: { detail: PropagationDetail }): ReactNode {
   const navigation = useStackNavigation();
   const { formatRelativeDate } = useFormatter();
   const { propagation, parentPlant, promotedPlant } = detail;
-  const { method, nextWaterDue, location } = propagation;
-  const ageInDays = calculateAgeInDays(propagation, useCurrentDate());
+  const { method, nextWaterDue } = propagation;
   const daysToRoot = calculateDaysToRoot(propagation);
 
   function openPlant(plant: Plant): void {
@@ -37,11 +35,6 @@ export function Facts({ detail }: { detail: PropagationDetail }): ReactNode {
           value={formatRelativeDate(nextWaterDue)}
         />
       )}
-      <Fact
-        icon="calendar-today"
-        label={t('detail.facts.age')}
-        value={t('common.dayCount', { count: ageInDays })}
-      />
       {daysToRoot !== null && (
         <Fact
           icon="timer-sand"
@@ -64,9 +57,6 @@ export function Facts({ detail }: { detail: PropagationDetail }): ReactNode {
           value={promotedPlant.name}
           onPress={() => openPlant(promotedPlant)}
         />
-      )}
-      {location !== null && (
-        <Fact icon="map-marker-outline" label={t('detail.facts.location')} value={location} />
       )}
     </FactGrid>
   );

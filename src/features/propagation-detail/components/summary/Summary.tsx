@@ -30,7 +30,6 @@ export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): Re
         <Card style={styles.panel}>
           <StageStepper propagation={propagation} />
           <Facts detail={detail} />
-          <RootingTimeInsight propagation={propagation} />
         </Card>
       </View>
       <StatusCards detail={detail} />
@@ -39,6 +38,7 @@ export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): Re
         onOpenOverlay={onOpenOverlay}
         onAddPhoto={onAddPhoto}
       />
+      <RootingTimeInsight propagation={propagation} />
       {propagation.notes !== null && (
         <Card style={styles.notes}>
           <AppText variant="label" color="secondaryText">

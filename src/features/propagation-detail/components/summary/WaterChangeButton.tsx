@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { deleteWaterLogs, recordWaterChange } from '../../../../commands/propagations/waterChanges';
 import type { Propagation } from '../../../../domain/propagation';
 import type { WaterLog } from '../../../../domain/propagationEvents';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
+import { createThemedStyles } from '../../../../shared/theme/theme';
+import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
+import { AppText } from '../../../../shared/ui/AppText';
 import { Button } from '../../../../shared/ui/Button';
+import { Icon } from '../../../../shared/ui/Icon';
 import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 
 export function WaterChangeButton({ propagation }: { propagation: Propagation }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const waterChange = useCommand(recordWaterChange);
   const showUndoSnackbar = useUndoSnackbar(deleteWaterLogs);
   const isChangedToday = propagation.lastWaterChange === useCurrentDate();
@@ -20,13 +26,35 @@ export function WaterChangeButton({ propagation }: { propagation: Propagation })
     }
   }
 
+  if (isChangedToday) {
+    return (
+      <View style={styles.confirmation}>
+        <Icon name="check-circle" size={20} color="accent" />
+        <AppText variant="strong" color="accent">
+          {t('detail.water.changedToday')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Button
-      variant={isChangedToday ? 'secondary' : 'primary'}
-      icon={isChangedToday ? 'check' : 'water-check'}
-      label={t(isChangedToday ? 'detail.water.changedToday' : 'detail.water.changeNow')}
-      isDisabled={isChangedToday}
+      icon="water-check"
+      label={t('detail.water.changeNow')}
       onPress={() => waterChange.run({ propagationId: propagation.id }, { onSuccess: offerUndo })}
     />
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // As high as the button that it replaces, so that nothing below it moves.
+  confirmation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: 50,
+    borderWidth: 2,
+    borderColor: colors.fill,
+    borderRadius: RADIUS.control,
+  },
+}));

@@ -1,0 +1,74 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { calculateAgeInDays, type Propagation } from '../../../../domain/propagation';
+import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
+import { WaterDueBadge } from '../../../../shared/propagations/WaterDueBadge';
+import { FIXED_COLORS } from '../../../../shared/theme/colors';
+import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Badge } from '../../../../shared/ui/Badge';
+
+/** A longer nickname is set in smaller type. */
+const MAX_TITLE_LENGTH = 24;
+const SCRIM_FADE_COLORS = [FIXED_COLORS.transparentScrim, FIXED_COLORS.fillOnPicture] as const;
+
+interface HeroCaptionProps {
+  propagation: Propagation;
+  /** Over a photo the caption has a scrim. Otherwise it leaves room for the illustration. */
+  isOverPhoto: boolean;
+}
+
+export function HeroCaption({ propagation, isOverPhoto }: HeroCaptionProps): ReactNode {
+  const { t } = useTranslation();
+  const { nickname, species, location, nextWaterDue, failedDate, transferredDate } = propagation;
+  const day = calculateAgeInDays(propagation, useCurrentDate());
+  return (
+    <View style={[styles.caption, !isOverPhoto && styles.besideIllustration]}>
+      <View style={[styles.badges, isOverPhoto && styles.besideViewerButton]}>
+        <Badge tone="onPicture" label={t('common.dayNumber', { day })} />
+        {location !== null && <Badge tone="onPicture" icon="map-marker" label={location} />}
+      </View>
+      <View>
+        <View style={styles.badges}>
+          {isOverPhoto && <LinearGradient colors={SCRIM_FADE_COLORS} style={styles.scrimFade} />}
+          {nextWaterDue && <WaterDueBadge nextWaterDue={nextWaterDue} upcomingTone="onPicture" />}
+          {failedDate && <Badge tone="onPicture" icon="leaf-off" label={t('propagation.failed')} />}
+          {transferredDate && (
+            <Badge tone="onPicture" icon="gift-outline" label={t('propagation.transferred')} />
+          )}
+        </View>
+        <View style={[styles.names, isOverPhoto && styles.scrim]}>
+          <AppText
+            role="heading"
+            variant={nickname.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            color="onPicture"
+          >
+            {nickname}
+          </AppText>
+          <AppText color="onPicture" isItalic>
+            {species}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexGrow: 1, justifyContent: 'space-between' },
+  besideIllustration: { width: '62%' },
+  besideViewerButton: { width: '84%' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+  },
+  names: { paddingHorizontal: SPACING.lg, paddingBottom: RADIUS.card + SPACING.md },
+  scrim: { backgroundColor: FIXED_COLORS.fillOnPicture },
+  scrimFade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 56 },
+});
