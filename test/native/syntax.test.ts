@@ -5,6 +5,7 @@ import { findNativeFiles, parseXml, readPlist, readText } from './projectFiles';
 describe.each([
   { language: 'swift', pathPattern: /\.swift$/ },
   { language: 'kotlin', pathPattern: /\.kt$/ },
+  { language: 'ruby', pathPattern: /(Podfile|\.podspec)$/ },
 ])('$language', ({ language, pathPattern }) => {
   let parser: Parser;
 
