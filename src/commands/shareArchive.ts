@@ -2,6 +2,7 @@ import type { ArchiveOptions } from '../services/Archiver';
 import type { FileStorage } from '../services/FileStorage';
 import type { AppContext } from './AppContext';
 import { listPhotoFiles } from './backup/restorePaths';
+import { createId } from './createId';
 import { assertFreeSpace, sumByteCounts } from './freeSpace';
 import { prepareShareDirectory } from './shareDirectory';
 
@@ -121,7 +122,9 @@ export async function shareArchive(
   if (files.length === 0) {
     return { status: 'empty', missingPhotoCount };
   }
-  const outputDirectory = await prepareShareDirectory(fileStorage, request.directoryName);
+  const shareDirectory = await prepareShareDirectory(fileStorage, request.directoryName);
+  // An aborted call can still be running, and must delete only its own files when it ends.
+  const outputDirectory = `${shareDirectory}/${createId()}`;
   const zipPath = `${outputDirectory}/${request.fileName}`;
   await assertFreeSpace(fileStorage, sumByteCounts(files) * TEMPORARY_COPY_COUNT);
   try {

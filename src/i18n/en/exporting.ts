@@ -9,7 +9,7 @@ export const exporting = {
     title: 'Spreadsheet',
     summary: 'CSV file · $t(common.cuttingCount)',
     description:
-      'One row for each cutting, with its method, dates, notes and water changes. Opens in Excel, Numbers or Google Sheets.',
+      'One row for each cutting, with its method, dates, notes and number of water changes. Opens in Excel, Numbers or Google Sheets.',
     action: 'Export spreadsheet',
   },
   photos: {

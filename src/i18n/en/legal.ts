@@ -74,7 +74,7 @@ export const legal = {
       },
       {
         heading: 'Open source: MIT License',
-        body: 'React, React Native, Hermes, Expo, React Navigation, React Native Paper, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, Keyboard Controller, Bottom Sheet, FlashList, Awesome Gallery, Circular Progress, React Native SVG, Vector Icons, DateTimePicker, Document Picker, Image Picker, Image Resizer, View Shot, React Native Share, React Native FS, Zip Archive, SQLite Storage, Localize, Permissions, React Native UUID, TanStack Query, React Hook Form, React Error Boundary, Zod, i18next, date-fns, MiniSearch, Papa Parse and async-mutex.',
+        body: 'React, React Native, Hermes, Expo, React Navigation, React Native Paper, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, Keyboard Controller, Bottom Sheet, FlashList, Awesome Gallery, Circular Progress, React Native SVG, Vector Icons, DateTimePicker, Document Picker, Image Picker, Image Resizer, View Shot, React Native Share, React Native FS, Zip Archive, SQLite Storage, Localize, Permissions, React Native UUID, TanStack Query, React Hook Form, React Error Boundary, Zod, i18next, MiniSearch, Papa Parse and async-mutex.',
       },
       {
         heading: 'Open source: other licences',

@@ -118,6 +118,19 @@ it.each([0.25, 1])(
   },
 );
 
+it('keeps the archive when an earlier, aborted export ends after it', async () => {
+  await seedPhoto(context, { propagationId });
+  const controller = new AbortController();
+  jest.spyOn(context.archiver, 'zipDirectory').mockImplementationOnce(async () => {
+    controller.abort();
+    await exportPhotos(context, {});
+  });
+
+  await exportPhotos(context, { signal: controller.signal });
+
+  expect(listCachedFiles()).toEqual([getSharedFile(context).path]);
+});
+
 it('deletes the copies when archiving fails', async () => {
   await seedPhoto(context, { propagationId });
   jest.spyOn(context.archiver, 'zipDirectory').mockRejectedValue(new Error('ENOSPC'));
