@@ -3,15 +3,26 @@ import { Language, Parser } from 'web-tree-sitter';
 import { findNativeFiles, parseXml, readPlist, readText } from './projectFiles';
 
 describe.each([
-  { language: 'swift', pathPattern: /\.swift$/ },
-  { language: 'kotlin', pathPattern: /\.kt$/ },
-  { language: 'ruby', pathPattern: /(Podfile|\.podspec)$/ },
-])('$language', ({ language, pathPattern }) => {
+  {
+    language: 'Swift',
+    grammarPath: require.resolve('tree-sitter-wasms/out/tree-sitter-swift.wasm'),
+    pathPattern: /\.swift$/,
+  },
+  {
+    language: 'Kotlin',
+    grammarPath: require.resolve('tree-sitter-wasms/out/tree-sitter-kotlin.wasm'),
+    pathPattern: /\.kt$/,
+  },
+  {
+    language: 'Ruby',
+    grammarPath: require.resolve('tree-sitter-wasms/out/tree-sitter-ruby.wasm'),
+    pathPattern: /(Podfile|\.podspec)$/,
+  },
+])('$language', ({ grammarPath, pathPattern }) => {
   let parser: Parser;
 
   beforeAll(async () => {
     await Parser.init();
-    const grammarPath = require.resolve(`tree-sitter-wasms/out/tree-sitter-${language}.wasm`);
     parser = new Parser().setLanguage(await Language.load(readFileSync(grammarPath)));
   });
 
