@@ -56,6 +56,7 @@ export function createSqlJsDriver(
   function openConnection(path: string): DatabaseConnection {
     const storedBytes = fileStorage.hasPath(path) ? fileStorage.readBytes(path) : null;
     const database = new sqlJs.Database(storedBytes?.slice());
+    let isInTransaction = false;
 
     function saveDatabase(): void {
       fileStorage.writeBytes(path, database.export());
@@ -66,12 +67,18 @@ export function createSqlJsDriver(
     return {
       executeSql: convertToAsync((sql, parameters = []) => {
         const rows = runStatement(database, sql, parameters);
+        if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(sql)) {
+          isInTransaction = sql === 'BEGIN';
+        }
         if (savesOnCommit && (sql === 'COMMIT' || sql === 'VACUUM')) {
           saveDatabase();
         }
         return rows;
       }),
       close: convertToAsync(() => {
+        if (isInTransaction) {
+          database.run('ROLLBACK');
+        }
         saveDatabase();
         database.close();
       }),

@@ -2,7 +2,7 @@ import { t } from '../i18n/i18n';
 import type { AppContext } from './AppContext';
 import { waitForDeviceSync } from './device-sync/syncDeviceState';
 import { recordWaterChange } from './propagations/waterChanges';
-import { UserFacingError } from './UserFacingError';
+import { recordUnexpectedError } from './recordUnexpectedError';
 
 async function handleWaterChangeAction(context: AppContext, propagationId: string): Promise<void> {
   try {
@@ -10,9 +10,7 @@ async function handleWaterChangeAction(context: AppContext, propagationId: strin
     // The system can stop the process as soon as this handler resolves.
     await waitForDeviceSync(context);
   } catch (error) {
-    if (!(error instanceof UserFacingError)) {
-      context.crashReporter.recordError(error);
-    }
+    recordUnexpectedError(context, error);
   }
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import {
+  DismissSnackbarContext,
   type ShowSnackbar,
   type SnackbarAction,
   SnackbarContext,
@@ -25,6 +26,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const [snackbarHeight, setSnackbarHeight] = useState(0);
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const dismissSnackbar = useCallback(() => setMessage(null), []);
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
     setMessage((previous) => ({
       sequenceNumber: (previous?.sequenceNumber ?? 0) + 1,
@@ -35,7 +37,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <SnackbarHeightContext value={message ? snackbarHeight : 0}>{children}</SnackbarHeightContext>
+      <DismissSnackbarContext value={dismissSnackbar}>
+        <SnackbarHeightContext value={message ? snackbarHeight : 0}>
+          {children}
+        </SnackbarHeightContext>
+      </DismissSnackbarContext>
       {message && (
         <Snackbar
           key={message.sequenceNumber}

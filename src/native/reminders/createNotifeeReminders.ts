@@ -29,7 +29,10 @@ async function createChannelAndCategory({
     sound: 'default',
   });
   await notifee.setNotificationCategories([
-    { id: CHANNEL_ID, actions: [{ id: WATER_CHANGE_ACTION_ID, title: actionTitle }] },
+    {
+      id: CHANNEL_ID,
+      actions: [{ id: WATER_CHANGE_ACTION_ID, title: actionTitle, foreground: true }],
+    },
   ]);
 }
 

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { AppContext } from '../../commands/AppContext';
-import { getUserMessage, UserFacingError } from '../../commands/UserFacingError';
+import { recordUnexpectedError } from '../../commands/recordUnexpectedError';
+import { getUserMessage } from '../../commands/UserFacingError';
 import { useAppContext } from './useAppContext';
 import { useSnackbar } from './useSnackbar';
 
@@ -26,11 +27,7 @@ export function useCommand<Input = void, Result = void>(
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (input: Input) => command(context, input),
     onSuccess: () => context.device.playConfirmationHaptic(),
-    onError: (error) => {
-      if (!(error instanceof UserFacingError)) {
-        context.crashReporter.recordError(error);
-      }
-    },
+    onError: (error) => recordUnexpectedError(context, error),
     onSettled: () => {
       isRunningRef.current = false;
     },

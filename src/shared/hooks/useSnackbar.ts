@@ -10,6 +10,8 @@ export type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
+export const DismissSnackbarContext = createContext<() => void>(() => undefined);
+
 /** The height of the visible snackbar, or 0. */
 export const SnackbarHeightContext = createContext(0);
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import {
   MD3DarkTheme,
   MD3LightTheme,
@@ -44,7 +44,8 @@ export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): Re
     <ThemeContext value={theme}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <PaperThemeProvider theme={buildPaperTheme(theme, isMotionReduced)}>
-        {children}
+        {/* Covers the native launch screen, which stays behind the root view. */}
+        <View style={{ flex: 1, backgroundColor: theme.colors.page[1] }}>{children}</View>
       </PaperThemeProvider>
     </ThemeContext>
   );

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { useOverlayOpening } from './useOverlayOpening';
 
 interface AppDialogProps {
   title: string;
@@ -16,7 +17,7 @@ interface AppDialogProps {
 /** The frame of every dialog, open for as long as it is mounted. Text input belongs in a `Sheet`. */
 export function AppDialog({ title, message, onDismiss, children }: AppDialogProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => Keyboard.dismiss(), []);
+  useOverlayOpening();
   return (
     <Portal>
       <Modal

@@ -4,9 +4,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { useCloseRequest } from './useCloseRequest';
+import { useOverlayOpening } from './useOverlayOpening';
 
 const LIST_SNAP_POINTS = ['88%'];
 
@@ -73,7 +74,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { requestClose, discardDialog } = useCloseRequest(hasUnsavedInput, onClose);
   useBackButton(requestClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  useOverlayOpening();
 
   const content = (
     <IsInsideSheetContext value={true}>
