@@ -42,18 +42,25 @@ export function findSimilarWords(index: SpeciesIndex, queryWord: string): Map<st
 
   function addWords(words: Iterable<string>, similarity: number): void {
     for (const word of words) {
-      if (!similarities.has(word) && index.has(word)) {
+      if (!similarities.has(word)) {
         similarities.set(word, similarity);
       }
     }
   }
 
-  addWords([queryWord], SIMILARITY.exact);
-  addWords(listInflections(queryWord), SIMILARITY.inflection);
+  function addIndexedWords(words: string[], similarity: number): void {
+    addWords(
+      words.filter((word) => index.has(word)),
+      similarity,
+    );
+  }
+
+  addIndexedWords([queryWord], SIMILARITY.exact);
+  addIndexedWords(listInflections(queryWord), SIMILARITY.inflection);
   addWords(index.atPrefix(queryWord).keys(), SIMILARITY.prefix);
   const isKnownWord = similarities.size > 0;
   if (queryWord.length >= MIN_LENGTH_FOR_ONE_TYPO) {
-    addWords(listTranspositions(queryWord), SIMILARITY.oneTypo);
+    addIndexedWords(listTranspositions(queryWord), SIMILARITY.oneTypo);
     addWords(index.fuzzyGet(queryWord, 1).keys(), SIMILARITY.oneTypo);
   }
   if (queryWord.length >= MIN_LENGTH_FOR_TWO_TYPOS && !isKnownWord) {

@@ -37,15 +37,19 @@ export interface ScoredEntry {
   matchedName: string;
 }
 
-/** Avoids looking up a word's first letters, or "plant": each selects hundreds of entries. */
+/** A short word is looked up only in full, because as a prefix it selects hundreds of entries. */
+function listLookupWords({ word, similarWords }: QueryTerm): string[] {
+  return word.length >= MIN_LOOKUP_PREFIX_LENGTH ? [...similarWords.keys()] : [word];
+}
+
+/** A word of little weight, such as "plant", is looked up only when the query has no other. */
 function findCandidates(index: SpeciesIndex, terms: QueryTerm[]): Set<IndexedEntry> {
-  const wordTerms = terms.filter(
-    ({ word }) => word.length >= MIN_LOOKUP_PREFIX_LENGTH || index.has(word),
-  );
-  const selectiveTerms = wordTerms.filter(({ weight }) => weight === FULL_WEIGHT);
-  const lookupTerms = selectiveTerms.length > 0 ? selectiveTerms : wordTerms.slice(0, 1);
-  const words = lookupTerms.flatMap(({ similarWords }) => [...similarWords.keys()]);
-  return new Set(words.flatMap((word) => index.get(word) ?? []));
+  function findEntries(term: QueryTerm): IndexedEntry[] {
+    return listLookupWords(term).flatMap((word) => index.get(word) ?? []);
+  }
+
+  const entries = terms.filter(({ weight }) => weight === FULL_WEIGHT).flatMap(findEntries);
+  return new Set(entries.length > 0 ? entries : terms.slice(0, 1).flatMap(findEntries));
 }
 
 function getSimilarity({ similarWords }: QueryTerm, words: readonly string[]): number {

@@ -3,7 +3,7 @@ import { normalizeText } from '../../domain/text';
 import type { SpeciesMatch } from '../../species/searchSpecies';
 import { findSpeciesByName } from '../../species/speciesCatalog';
 
-/** As many rows as fit between the field and the keyboard. */
+/** About as many rows as fit between the field and the keyboard on a typical phone. */
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_USED_SUGGESTION_COUNT = 3;
 
