@@ -50,7 +50,8 @@ export async function openMigratedConnection(driver: DatabaseDriver): Promise<Da
     await applyMigrations(connection);
     return connection;
   } catch (error) {
-    await connection.close();
+    // The caller needs the reason that opening failed, even if closing fails too.
+    await connection.close().catch(() => undefined);
     throw error;
   }
 }
