@@ -15,7 +15,9 @@ const SELECT_SUMMARIES_SQL = `
   FROM plants`;
 
 function buildRow(plant: Plant): Plant & { searchText: string } {
-  return { ...plant, searchText: normalizeText(`${plant.name} ${plant.species ?? ''}`) };
+  // A line break sorts before a space, so "Pilea" precedes "Pilea 2" whatever their species are.
+  const searchText = `${normalizeText(plant.name)}\n${normalizeText(plant.species ?? '')}`;
+  return { ...plant, searchText };
 }
 
 export function findPlant(executor: SqlExecutor, id: string): Promise<Plant | null> {

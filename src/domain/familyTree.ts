@@ -1,8 +1,6 @@
 import type { Propagation, Stage } from './propagation';
 
-/** Expanding a plant also opens later generations, for as long as both limits hold. */
 const MAX_REVEALED_GENERATIONS = 4;
-const MAX_REVEALED_DESCENDANTS = 24;
 
 /** A propagation in a family tree. Once promoted, it has the id, name and photo of its plant. */
 export interface Descendant extends Pick<
@@ -60,15 +58,22 @@ export function countGenerations(tree: FamilyTree): number {
   return generationCount;
 }
 
-/** Returns `plantId` and the ids of the whole generations below it that open with it. */
-export function listIdsToExpand(tree: FamilyTree, plantId: string): string[] {
+/**
+ * Returns `plantId`, and the plants of each later generation that can be expanded with it without
+ * revealing more than `maxRevealedCount` descendants.
+ */
+export function listIdsToExpand(
+  tree: FamilyTree,
+  plantId: string,
+  maxRevealedCount: number,
+): string[] {
   const expandedIds = [plantId];
   let generationIds = listChildIds(tree, [plantId]);
   let revealedCount = generationIds.length;
   for (let depth = 1; depth < MAX_REVEALED_GENERATIONS; depth += 1) {
     const childIds = listChildIds(tree, generationIds);
     revealedCount += childIds.length;
-    if (revealedCount > MAX_REVEALED_DESCENDANTS) {
+    if (revealedCount > maxRevealedCount) {
       break;
     }
     expandedIds.push(...generationIds);

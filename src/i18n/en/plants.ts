@@ -6,7 +6,6 @@ export const plants = {
   search: 'Search plants',
   searchPlaceholder: 'Name or species',
   openSearch: 'Search',
-  closeSearch: 'Close search',
   noCuttings: 'No cuttings',
   empty: {
     title: 'No plants yet',
@@ -39,6 +38,7 @@ export const plants = {
     noMatch: 'No plants match. Choose New plant to add it.',
   },
   page: {
+    title: 'Plant',
     segments: { tree: 'Family tree', cuttings: 'Cuttings' },
     takeCutting: 'Take a cutting',
     noCuttings: {

@@ -61,7 +61,7 @@ export function PlantCard({ plant, isCompact = false }: PlantCardProps): ReactNo
 
 const styles = StyleSheet.create({
   picture: {
-    aspectRatio: 1.9,
+    aspectRatio: 1.5,
     borderTopLeftRadius: RADIUS.tile,
     borderTopRightRadius: RADIUS.tile,
   },

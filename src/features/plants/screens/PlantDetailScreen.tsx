@@ -27,7 +27,7 @@ export function PlantDetailScreen({ route }: ScreenProps<'PlantDetail'>): ReactN
   return (
     <Screen>
       <Header
-        title={query.data?.name ?? ''}
+        title={query.isPending ? '' : (query.data?.name ?? t('plants.page.title'))}
         leading="back"
         actions={query.data && <PlantActions plant={query.data} />}
       >

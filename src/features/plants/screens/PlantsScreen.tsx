@@ -1,20 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsFocused } from '@react-navigation/native';
 import { listPlantSummaries } from '../../../database/plantRepository';
 import { filterPlants, type PlantSummary } from '../../../domain/plant';
-import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
-import { SearchBox } from '../../../shared/ui/form/SearchBox';
-import { Header } from '../../../shared/ui/Header';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { MessageState } from '../../../shared/ui/states/MessageState';
 import { QueryContent } from '../../../shared/ui/states/QueryContent';
 import { PlantGrid } from '../components/PlantGrid';
+import { PlantsHeader } from '../components/PlantsHeader';
 
 const SKELETON_HEIGHTS = [200, 200, 200];
 
@@ -24,11 +20,8 @@ export function PlantsScreen(): ReactNode {
   const query = useDatabaseQuery(['plantSummaries'], ({ database }) =>
     listPlantSummaries(database),
   );
-  // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const hasPlants = query.data !== undefined && query.data.length > 0;
-  const isSearching = hasPlants && searchText !== null;
-  useBackButton(closeSearch, useIsFocused() && isSearching);
 
   function closeSearch(): void {
     setSearchText(null);
@@ -64,28 +57,16 @@ export function PlantsScreen(): ReactNode {
         </MessageState>
       );
     }
-    return <PlantGrid plants={matchingPlants} />;
+    return <PlantGrid plants={matchingPlants} searchText={searchText} />;
   }
-
-  const searchButton = isSearching ? (
-    <IconButton icon="close" label={t('plants.closeSearch')} onPress={closeSearch} />
-  ) : (
-    <IconButton icon="magnify" label={t('plants.openSearch')} onPress={() => setSearchText('')} />
-  );
 
   return (
     <Screen>
-      <Header title={t('plants.title')} actions={hasPlants && searchButton}>
-        {isSearching && (
-          <SearchBox
-            label={t('plants.search')}
-            placeholder={t('plants.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-            autoFocus
-          />
-        )}
-      </Header>
+      <PlantsHeader
+        canSearch={hasPlants}
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
+      />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {renderPlants}
       </QueryContent>

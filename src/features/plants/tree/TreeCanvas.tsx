@@ -11,7 +11,10 @@ import { RootNode } from './RootNode';
 import { TREE_CONTROLS_CLEARANCE, TreeControls } from './TreeControls';
 import { useTreeLayout } from './useTreeLayout';
 import { useTreeViewport } from './useTreeViewport';
-import { canFitContent } from './viewport';
+import { getFittedScale } from './viewport';
+
+/** A tree that fits at this scale needs no controls. */
+const MIN_LEGIBLE_SCALE = 0.9;
 
 interface TreeCanvasProps extends Size {
   plant: PlantSummary;
@@ -22,13 +25,23 @@ interface TreeCanvasProps extends Size {
 export function TreeCanvas({ plant, tree, width, height }: TreeCanvasProps): ReactNode {
   const { layout, isCollapsible, lastToggledNode, toggleNode } = useTreeLayout(tree);
   const { rootFrame, bounds: contentBounds } = layout;
-  const isMovable = isCollapsible || !canFitContent({ width, height, contentBounds });
+  const hasControls =
+    isCollapsible || getFittedScale({ width, height, contentBounds }) < MIN_LEGIBLE_SCALE;
   const viewport = useMemo(
-    () => ({ width, height: isMovable ? height - TREE_CONTROLS_CLEARANCE : height, contentBounds }),
-    [width, height, isMovable, contentBounds],
+    () => ({
+      width,
+      height: hasControls ? height - TREE_CONTROLS_CLEARANCE : height,
+      contentBounds,
+    }),
+    [width, height, hasControls, contentBounds],
   );
-  const { gesture, contentStyle, mountedRegion, availableSteps, runStep, resetView } =
-    useTreeViewport({ viewport, rootFrame, focusedFrame: lastToggledNode?.frame, isMovable });
+  const { gesture, isDragging, contentStyle, mountedRegion, availableSteps, runStep, resetView } =
+    useTreeViewport({
+      viewport,
+      rootFrame,
+      focusedFrame: lastToggledNode?.frame,
+      keepsContentFitted: !hasControls,
+    });
   const segments = layout.segments.filter(({ frame }) => hasOverlap(frame, mountedRegion));
   const nodes = layout.nodes.filter(({ frame }) => hasOverlap(frame, mountedRegion));
 
@@ -46,13 +59,14 @@ export function TreeCanvas({ plant, tree, width, height }: TreeCanvasProps): Rea
                 key={node.descendant.id}
                 node={node}
                 parentName={(node.parent ?? plant).name}
+                isDragging={isDragging}
                 onToggle={isCollapsible ? toggleNode : undefined}
               />
             ))}
           </Animated.View>
         </View>
       </GestureDetector>
-      {isMovable && (
+      {hasControls && (
         <TreeControls availableSteps={availableSteps} onStep={runStep} onReset={resetView} />
       )}
     </>

@@ -43,14 +43,32 @@ export function calculateNodeSize(fontScale: number): Size {
   return { width: Math.round(108 * textScale), height: Math.round(74 + 48 * textScale) };
 }
 
+/**
+ * Puts the siblings that have children in the middle, under their parent, which keeps the tree
+ * narrow and its later generations in view. Failed siblings come last.
+ */
+function arrangeChildren({ childrenByPlantId }: FamilyTree, plantId: string): Descendant[] {
+  const children = childrenByPlantId.get(plantId) ?? [];
+  const branches = children.filter(({ id }) => childrenByPlantId.has(id));
+  const leaves = children
+    .filter(({ id }) => !childrenByPlantId.has(id))
+    .sort((first, second) => Number(hasFailed(first)) - Number(hasFailed(second)));
+  const middleIndex = Math.floor(leaves.length / 2);
+  return [...leaves.slice(0, middleIndex), ...branches, ...leaves.slice(middleIndex)];
+}
+
+function hasFailed(descendant: Descendant | null): boolean {
+  return descendant?.outcome === 'failed';
+}
+
 /** Sets `x` to the centre of each node, and `y` to its top. */
 function positionNodes(
-  { rootPlantId, childrenByPlantId }: FamilyTree,
+  tree: FamilyTree,
   { nodeSize, isExpanded, anchor }: TreeLayoutOptions,
 ): PointNode {
   const visibleHierarchy = hierarchy<Descendant | null>(null, (descendant) => {
-    const id = descendant?.id ?? rootPlantId;
-    return isExpanded(id) ? childrenByPlantId.get(id) : undefined;
+    const id = descendant?.id ?? tree.rootPlantId;
+    return isExpanded(id) ? arrangeChildren(tree, id) : undefined;
   });
   const root = createTidyTree<Descendant | null>()
     .nodeSize([nodeSize.width + SIBLING_GAP, nodeSize.height + GENERATION_GAP])
@@ -93,7 +111,7 @@ export function calculateTreeLayout(tree: FamilyTree, options: TreeLayoutOptions
       children.map((child) => ({
         x: child.x,
         y: child.y,
-        isDashed: child.data?.outcome === 'failed',
+        isDashed: hasFailed(child.data),
       })),
     ),
   );

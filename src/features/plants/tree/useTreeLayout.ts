@@ -8,6 +8,8 @@ import {
   type TreeNode,
 } from './treeLayout';
 
+const MAX_REVEALED_COUNTS = { initial: 24, perToggle: 8 };
+
 interface CollapsibleTreeLayout {
   layout: TreeLayout;
   /** False for a tree that is small enough to start fully expanded. */
@@ -19,7 +21,7 @@ interface CollapsibleTreeLayout {
 export function useTreeLayout(tree: FamilyTree): CollapsibleTreeLayout {
   const { fontScale } = useWindowDimensions();
   const defaultExpandedIds = useMemo(
-    () => new Set(listIdsToExpand(tree, tree.rootPlantId)),
+    () => new Set(listIdsToExpand(tree, tree.rootPlantId, MAX_REVEALED_COUNTS.initial)),
     [tree],
   );
   const [expansionOverrides, setExpansionOverrides] = useState<Record<string, boolean>>({});
@@ -38,7 +40,9 @@ export function useTreeLayout(tree: FamilyTree): CollapsibleTreeLayout {
   const toggleNode = useCallback(
     (node: TreeNode) => {
       const { descendant, isExpanded } = node;
-      const toggledIds = isExpanded ? [descendant.id] : listIdsToExpand(tree, descendant.id);
+      const toggledIds = isExpanded
+        ? [descendant.id]
+        : listIdsToExpand(tree, descendant.id, MAX_REVEALED_COUNTS.perToggle);
       const changes = Object.fromEntries(toggledIds.map((id) => [id, !isExpanded]));
       setExpansionOverrides((overrides) => ({ ...overrides, ...changes }));
       setLastToggledNode(node);

@@ -1,26 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ViewStyle } from 'react-native';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import {
-  type AnimatedStyle,
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useSharedValue,
-  withDecay,
-  withTiming,
-} from 'react-native-reanimated';
+import { type AnimatedStyle, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MOTION, SPACING } from '../../../shared/theme/tokens';
 import type { Rectangle } from './geometry';
+import { useSharedTransform } from './useSharedTransform';
+import { type TreeGestures, useTreeGestures } from './useTreeGestures';
 import {
-  applyPan,
   applyStep,
-  applyZoom,
   centerOnFrame,
   clampTransform,
   getInitialTransform,
   getMountedRegion,
-  getTranslationRanges,
   listAvailableSteps,
   type StepAction,
   type Transform,
@@ -38,12 +28,11 @@ interface TreeViewportOptions {
   rootFrame: Rectangle;
   /** The view moves to this frame whenever it changes. */
   focusedFrame: Rectangle | undefined;
-  /** When false, the view stays at its initial transform. */
-  isMovable: boolean;
+  /** Fits the content again whenever it or the viewport changes. */
+  keepsContentFitted: boolean;
 }
 
-interface TreeViewport extends ViewportState {
-  gesture: ComposedGesture;
+interface TreeViewport extends ViewportState, TreeGestures {
   contentStyle: AnimatedStyle<ViewStyle>;
   runStep: (action: StepAction) => void;
   resetView: () => void;
@@ -61,32 +50,13 @@ export function useTreeViewport({
   viewport,
   rootFrame,
   focusedFrame,
-  isMovable,
+  keepsContentFitted,
 }: TreeViewportOptions): TreeViewport {
   const initialTransform = getInitialTransform(viewport, rootFrame);
-  const x = useSharedValue(initialTransform.x);
-  const y = useSharedValue(initialTransform.y);
-  const scale = useSharedValue(initialTransform.scale);
+  const sharedTransform = useSharedTransform(initialTransform);
+  const { x, y, scale, getTransform, animateTransform } = sharedTransform;
+  const gestures = useTreeGestures(viewport, sharedTransform);
   const [state, setState] = useState(() => getViewportState(viewport, initialTransform));
-
-  function getTransform(): Transform {
-    'worklet';
-    return { x: x.get(), y: y.get(), scale: scale.get() };
-  }
-
-  function setTransform(transform: Transform): void {
-    'worklet';
-    x.set(transform.x);
-    y.set(transform.y);
-    scale.set(transform.scale);
-  }
-
-  function animateTransform(transform: Transform): void {
-    const timing = { duration: MOTION.indicator };
-    x.set(withTiming(transform.x, timing));
-    y.set(withTiming(transform.y, timing));
-    scale.set(withTiming(transform.scale, timing));
-  }
 
   useAnimatedReaction(
     // A reaction tracks only the shared values that this function reads directly.
@@ -99,7 +69,9 @@ export function useTreeViewport({
   );
 
   const keepContentInView = useEffectEvent(() =>
-    animateTransform(isMovable ? clampTransform(viewport, getTransform()) : initialTransform),
+    animateTransform(
+      keepsContentFitted ? initialTransform : clampTransform(viewport, getTransform()),
+    ),
   );
   useEffect(() => keepContentInView(), [viewport]);
 
@@ -112,32 +84,13 @@ export function useTreeViewport({
     }
   }, [focusedFrame]);
 
-  const pan = Gesture.Pan()
-    .enabled(isMovable)
-    .averageTouches(true)
-    // The left edge belongs to the system's back gesture.
-    .hitSlop({ left: -SPACING.lg })
-    .onChange(({ changeX, changeY }) => {
-      setTransform(applyPan(viewport, getTransform(), { x: changeX, y: changeY }));
-    })
-    .onEnd(({ velocityX, velocityY }) => {
-      const ranges = getTranslationRanges(viewport, scale.get());
-      x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
-      y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
-    });
-  const pinch = Gesture.Pinch()
-    .enabled(isMovable)
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      setTransform(applyZoom(viewport, getTransform(), scaleChange, { x: focalX, y: focalY }));
-    });
-
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
 
   return {
     ...state,
-    gesture: Gesture.Simultaneous(pan, pinch),
+    ...gestures,
     contentStyle,
     runStep: (action) => animateTransform(applyStep(viewport, getTransform(), action)),
     resetView: () => animateTransform(initialTransform),

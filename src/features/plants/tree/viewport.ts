@@ -8,7 +8,7 @@ import { getCenterX, type Point, type Rectangle, type Size } from './geometry';
 const MIN_SCALE = 0.45;
 const MAX_SCALE = 1.5;
 /** The initial view shrinks a tree to fit, but not below this scale. */
-const MIN_FITTED_SCALE = 0.8;
+const MIN_FITTED_SCALE = 0.7;
 const ZOOM_STEP = 1.5;
 /** The part of the viewport's width or height that a button pans by. */
 const PAN_STEP = 0.6;
@@ -121,18 +121,15 @@ export function getMountedRegion({ width, height }: Size, { x, y, scale }: Trans
   };
 }
 
-function getFittedScale({ width, height, contentBounds }: Viewport): number {
+/** The largest scale, up to 1, at which the whole content is visible. */
+export function getFittedScale({ width, height, contentBounds }: Viewport): number {
   return Math.min(1, width / contentBounds.width, height / contentBounds.height);
-}
-
-export function canFitContent(viewport: Viewport): boolean {
-  return getFittedScale(viewport) >= MIN_FITTED_SCALE;
 }
 
 /** Fits the whole content if it can, or else its width, or else centres the root at full size. */
 export function getInitialTransform(viewport: Viewport, rootFrame: Rectangle): Transform {
-  const fittingViewport = [viewport, { ...viewport, height: Infinity }].find(canFitContent);
-  const scale = fittingViewport ? getFittedScale(fittingViewport) : 1;
+  const fittedScales = [viewport, { ...viewport, height: Infinity }].map(getFittedScale);
+  const scale = fittedScales.find((fittedScale) => fittedScale >= MIN_FITTED_SCALE) ?? 1;
   return centerOnFrame(viewport, rootFrame, scale);
 }
 
