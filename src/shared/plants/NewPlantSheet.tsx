@@ -52,7 +52,6 @@ export function NewPlantSheet({
         hint={t('plants.parent.createHint')}
         error={fieldState.error?.message}
         defaultValue={initialName}
-        autoFocus
         returnKeyType="done"
         onChangeText={field.onChange}
         onSubmitEditing={() => void submitForm()}
