@@ -1,12 +1,11 @@
 import { seedPlant, seedPropagation } from '../dev/seeding/seedRecords';
-import { getPhotoPath } from '../src/commands/photoFiles';
 import { editPropagation } from '../src/commands/propagations/editPropagation';
 import { loadPropagation } from '../src/commands/propagations/savePropagation';
 import { buildFamilyTree, type Descendant } from '../src/domain/familyTree';
-import { PHOTO_DIRECTORY } from '../src/domain/photo';
 import type { Plant } from '../src/domain/plant';
-import { buildEditValues } from '../src/features/propagation-form/initialValues';
+import { buildEditInput } from './commandInputs';
 import type { TestContext } from './createTestContext';
+import { listDocumentFiles } from './storedState';
 
 /** Seeds "Cutting <label>", established from `parent`, and "Plant <label>" promoted from it. */
 async function seedPromotedCutting(context: TestContext, label: string, parent: Plant) {
@@ -37,14 +36,13 @@ export async function setParent(
   parentPlantId: string | null,
 ) {
   const propagation = await loadPropagation(context.database, propagationId);
-  await editPropagation(context, { ...buildEditValues(propagation), parentPlantId });
+  await editPropagation(context, buildEditInput(propagation, { parentPlantId }));
 }
 
-/** The `localUri` of every file in the photo directory. */
-export function listStoredPhotoUris({ fileStorage }: TestContext) {
-  return fileStorage
-    .listFilePaths(getPhotoPath(fileStorage, PHOTO_DIRECTORY))
-    .map((path) => path.slice(fileStorage.documentDirectory.length + 1));
+/** The `localUri` of every stored file. */
+export function listStoredPhotoUris(context: TestContext) {
+  const prefix = `${context.fileStorage.documentDirectory}/`;
+  return listDocumentFiles(context).map((path) => path.slice(prefix.length));
 }
 
 export function buildDescendant(

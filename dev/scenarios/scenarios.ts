@@ -1,9 +1,13 @@
-import { strToU8 } from 'fflate';
 import { getCurrentDate } from '../../src/commands/currentTime';
 import { addCalendarDays } from '../../src/domain/calendarDate';
 import { FREE_PROPAGATION_LIMIT } from '../../src/domain/entitlement';
 import { seedGeneratedCollection } from '../seeding/seedGeneratedCollection';
-import { type SeedContext, seedPlant, seedPropagations } from '../seeding/seedRecords';
+import {
+  type SeedContext,
+  seedPlant,
+  seedPropagations,
+  seedUnreadableDatabase,
+} from '../seeding/seedRecords';
 import { seedSampleScenario } from './sample/seedSampleScenario';
 import { seedLargeTrees } from './seedLargeTrees';
 
@@ -29,11 +33,6 @@ async function seedLongNames(context: SeedContext): Promise<void> {
     { ...fields, method: 'air_layering', establishedDate: today, transferredDate: today },
     { ...fields, method: 'air_layering', failedDate: today, failureReason: 'no_growth' },
   ]);
-}
-
-function seedUnreadableDatabase({ fileStorage, databaseDriver }: SeedContext): Promise<void> {
-  fileStorage.writeBytes(databaseDriver.databasePath, strToU8('not a database file '.repeat(100)));
-  return Promise.resolve();
 }
 
 /** Each fills an empty installation. */

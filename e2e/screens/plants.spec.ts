@@ -116,21 +116,40 @@ test('large family trees', async ({ page, openApp, captureScreen }) => {
   await captureScreen('tree-30-generations');
 });
 
-test('dragging a node pans the tree, and only a tap opens it', async ({ page, openApp }) => {
-  await openApp({ scenario: 'large-trees' });
-  await pressTab(page, 'Plants');
-  await pressButton(page, 'Search');
-  await searchAndOpenPlant(page, 'Spider');
+test.describe('gestures on a tree of 40 siblings', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({ scenario: 'large-trees' });
+    await pressTab(page, 'Plants');
+    await pressButton(page, 'Search');
+    await searchAndOpenPlant(page, 'Spider');
+  });
 
-  await getButton(page, /^Spider 26, /).hover();
-  await page.mouse.down();
-  await page.mouse.move(20, 400, { steps: 20 });
-  await page.mouse.up();
+  test('a pinch zooms', async ({ page }) => {
+    await expect(getButton(page, 'Zoom in')).toBeEnabled();
+    const session = await page.context().newCDPSession(page);
 
-  await expect(getButton(page, /^Spider 23, /)).not.toBeInViewport();
-  await expect(page.getByRole('heading', { name: 'Spider', exact: true })).toBeVisible();
+    for (let offset = 20; offset <= 140; offset += 10) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: offset === 20 ? 'touchStart' : 'touchMove',
+        touchPoints: [-offset, offset].map((dx, id) => ({ id, x: 160 + dx, y: 300 })),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
-  await pressButton(page, 'Back to this plant');
-  await pressButton(page, /^Spider 26, /);
-  await expect(getButton(page, 'Parent plant: Spider')).toBeVisible();
+    await expect(getButton(page, 'Zoom in')).toBeDisabled();
+  });
+
+  test('dragging a node pans, and only a tap opens it', async ({ page }) => {
+    await getButton(page, /^Spider 26, /).hover();
+    await page.mouse.down();
+    await page.mouse.move(20, 400, { steps: 20 });
+    await page.mouse.up();
+
+    await expect(getButton(page, /^Spider 23, /)).not.toBeInViewport();
+    await expect(page.getByRole('heading', { name: 'Spider', exact: true })).toBeVisible();
+
+    await pressButton(page, 'Back to this plant');
+    await pressButton(page, /^Spider 26, /);
+    await expect(getButton(page, 'Parent plant: Spider')).toBeVisible();
+  });
 });

@@ -1,5 +1,4 @@
 import type { Timestamp } from './localTime';
-import { normalizeText } from './text';
 
 export interface Plant {
   id: string;
@@ -19,10 +18,4 @@ export interface PlantSummary extends Plant {
   cuttingCount: number;
   /** Its name and species, normalized. */
   searchText: string;
-}
-
-/** Keeps the plants whose name or species contains every word of `query`. */
-export function filterPlants(plants: readonly PlantSummary[], query: string): PlantSummary[] {
-  const words = normalizeText(query).split(' ');
-  return plants.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
 }

@@ -6,7 +6,7 @@ import type { Plant } from '../../domain/plant';
 import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { deletePhotoFiles } from '../photoFiles';
-import { UserFacingError } from '../UserFacingError';
+import { recordUnexpectedError } from '../recordUnexpectedError';
 
 /** Resolves with null when `storedPhoto` rejects, because a plant is saved without its photo. */
 export async function catchPhotoError(
@@ -16,9 +16,7 @@ export async function catchPhotoError(
   try {
     return await storedPhoto;
   } catch (error) {
-    if (!(error instanceof UserFacingError)) {
-      context.crashReporter.recordError(error);
-    }
+    recordUnexpectedError(context, error);
     return null;
   }
 }

@@ -6,7 +6,6 @@ import {
 } from '../../database/plantRepository';
 import type { Plant } from '../../domain/plant';
 import { t } from '../../i18n/i18n';
-import type { PickedPhoto } from '../../services/PhotoPicker';
 import type { AppContext } from '../AppContext';
 import { createId } from '../createId';
 import { getCurrentTimestamp } from '../currentTime';
@@ -17,25 +16,20 @@ import { UserFacingError } from '../UserFacingError';
 import { type PlantFields, plantFieldsSchema } from './plantFields';
 import { attachPhoto, catchPhotoError, commitPlantWrite } from './plantPhoto';
 
-export interface PlantInput extends PlantFields {
-  /** Undefined keeps the stored photo, and null removes it. */
-  pickedPhoto?: PickedPhoto | null;
-}
-
 export interface SavePlantResult {
   plant: Plant;
   /** `pickedPhoto` could not be stored. Everything else was saved. */
   hasPhotoFailed: boolean;
 }
 
-function parsePlantFields(input: PlantInput): Pick<Plant, 'name' | 'species' | 'speciesKey'> {
+function parsePlantFields(input: PlantFields): Pick<Plant, 'name' | 'species' | 'speciesKey'> {
   const { name, species, speciesKey } = parseInput(plantFieldsSchema, input);
   return { name, species: convertEmptyToNull(species), speciesKey };
 }
 
 export async function createPlant(
   context: AppContext,
-  input: PlantInput,
+  input: PlantFields,
 ): Promise<SavePlantResult> {
   const { pickedPhoto = null } = input;
   const newPlant: Plant = {
@@ -59,7 +53,7 @@ export async function createPlant(
 /** The stored photo remains when its replacement cannot be stored. */
 export async function editPlant(
   context: AppContext,
-  input: PlantInput & { plantId: string },
+  input: PlantFields & { plantId: string },
 ): Promise<SavePlantResult> {
   const { plantId, pickedPhoto = null } = input;
   const fields = parsePlantFields(input);

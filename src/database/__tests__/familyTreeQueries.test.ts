@@ -2,6 +2,7 @@ import { seedFamily } from '../../../dev/seeding/seedFamily';
 import { seedPhoto, seedPropagation } from '../../../dev/seeding/seedRecords';
 import { createTestContext } from '../../../test/createTestContext';
 import { seedThreeGenerations } from '../../../test/plantFixtures';
+import { requireValue } from '../../../test/requireValue';
 import { listDescendants } from '../familyTreeQueries';
 import { listPlantSummaries } from '../plantRepository';
 import { updateRow } from '../rowStatements';
@@ -37,7 +38,7 @@ describe('listDescendants', () => {
     const [root] = await listPlantSummaries(context.database);
     const executeSql = jest.fn(context.database.selectRows);
 
-    const descendants = await listDescendants(createSqlExecutor(executeSql), root?.id ?? '');
+    const descendants = await listDescendants(createSqlExecutor(executeSql), requireValue(root).id);
 
     expect(descendants).toHaveLength(499);
     expect(executeSql).toHaveBeenCalledTimes(1);

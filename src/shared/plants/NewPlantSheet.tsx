@@ -2,20 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type PlantFields, plantFieldsSchema } from '../../commands/plants/plantFields';
+import { plantFieldsSchema } from '../../commands/plants/plantFields';
 import { createPlant } from '../../commands/plants/savePlant';
 import { getUserMessage } from '../../commands/UserFacingError';
 import type { Plant } from '../../domain/plant';
+import type { SpeciesIdentity } from '../../domain/species';
 import { useCommand } from '../hooks/useCommand';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form/TextField';
 import { Sheet } from '../ui/overlays/Sheet';
 
-export type NewPlantSpecies = Pick<PlantFields, 'species' | 'speciesKey'>;
-
 interface NewPlantSheetProps {
   initialName: string;
-  species?: NewPlantSpecies;
+  species?: SpeciesIdentity;
   onCreated: (plant: Plant) => void;
   onClose: () => void;
 }

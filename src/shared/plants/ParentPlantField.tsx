@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plant } from '../../domain/plant';
+import type { SpeciesIdentity } from '../../domain/species';
 import { SelectField } from '../ui/form/SelectField';
-import { NewPlantSheet, type NewPlantSpecies } from './NewPlantSheet';
+import { NewPlantSheet } from './NewPlantSheet';
 import { ParentPlantSheet } from './ParentPlantSheet';
 import { usePlant } from './usePlant';
 
@@ -11,7 +12,7 @@ interface ParentPlantFieldProps {
   /** The propagation being edited. The plants that descend from it are not offered. */
   propagationId?: string;
   /** The species of a plant that is created here: a cutting has the species of its parent. */
-  newPlantSpecies?: NewPlantSpecies;
+  newPlantSpecies?: SpeciesIdentity;
   onChange: (plant: Plant | null) => void;
   error?: string;
 }

@@ -2,13 +2,14 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { filterPlants, type Plant, type PlantSummary } from '../../domain/plant';
+import type { Plant, PlantSummary } from '../../domain/plant';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SearchBox } from '../ui/form/SearchBox';
 import { IconCircle } from '../ui/IconCircle';
 import { Picture } from '../ui/Picture';
+import { filterPlants } from './filterPlants';
 import { getPlantIllustration } from './getPlantIllustration';
 import { ParentPlantOption } from './ParentPlantOption';
 

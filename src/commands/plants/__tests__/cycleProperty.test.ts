@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { buildCreateInput } from '../../../../test/commandInputs';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { seedThreeGenerations, setParent } from '../../../../test/plantFixtures';
-import { buildBlankValues } from '../../../features/propagation-form/initialValues';
 import { advanceStage } from '../../propagations/advanceStage';
 import { createPropagations } from '../../propagations/createPropagations';
 import { deletePropagations } from '../../propagations/deletePropagations';
@@ -29,11 +29,7 @@ const EDITS = {
   clearParent: (context, { propagationId }) => setParent(context, propagationId, null),
   createPlant: (context) => createPlant(context, { name: 'Fig', species: '', speciesKey: null }),
   createPropagation: (context, { plantId }) =>
-    createPropagations(context, {
-      ...buildBlankValues(TODAY),
-      species: 'Fig',
-      parentPlantId: plantId,
-    }),
+    createPropagations(context, buildCreateInput({ parentPlantId: plantId })),
   async establishAndPromote(context, { propagationId }) {
     for (const expectedStage of ['cutting', 'rooting', 'potting'] as const) {
       await advanceStage(context, { propagationId, expectedStage, date: TODAY });

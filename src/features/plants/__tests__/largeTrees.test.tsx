@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { seedFamily } from '../../../../dev/seeding/seedFamily';
 import { createTestContext } from '../../../../test/createTestContext';
 import { listTreeNodeLabels, renderPlantPage } from '../../../../test/plantActions';
 import { advanceTime, pressButton } from '../../../../test/userActions';
 import { MOTION } from '../../../shared/theme/tokens';
+
+beforeAll(() => {
+  // Jest's default fontScale is 2, which would double the width of a node.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+});
 
 async function renderTree(shape: { descendantCount: number; childrenPerPlant: number }) {
   const context = await createTestContext();

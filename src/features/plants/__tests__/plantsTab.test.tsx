@@ -3,7 +3,9 @@ import { seedFamily } from '../../../../dev/seeding/seedFamily';
 import { seedPlant, seedPropagation } from '../../../../dev/seeding/seedRecords';
 import { createTestContext } from '../../../../test/createTestContext';
 import { renderPlantsTab } from '../../../../test/plantActions';
+import { requireValue } from '../../../../test/requireValue';
 import { enterText, pressButton } from '../../../../test/userActions';
+import { findSpeciesByName } from '../../../species/speciesCatalog';
 
 function listCardLabels() {
   return screen
@@ -31,6 +33,18 @@ it('mounts only the first cards of 200 plants', async () => {
 
   expect(listCardLabels()).toContain('Pilea, Pilea, 1 cutting');
   expect(listCardLabels().length).toBeLessThan(50);
+});
+
+it('finds a plant by a common name of its species', async () => {
+  const context = await createTestContext();
+  const species = 'Epipremnum aureum';
+  const speciesKey = requireValue(findSpeciesByName(species)).id;
+  await seedPlant(context, { name: 'Goldie', species, speciesKey });
+  await renderPlantsTab(context);
+
+  await searchPlants('pothos');
+
+  expect(listCardLabels()).toEqual(['Goldie, Epipremnum aureum, No cuttings']);
 });
 
 describe('with three plants', () => {

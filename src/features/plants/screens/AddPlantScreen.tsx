@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createPlant } from '../../../commands/plants/savePlant';
-import { useCommand } from '../../../shared/hooks/useCommand';
 import type { ScreenProps } from '../../../shared/routes';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
@@ -9,12 +8,11 @@ import { PlantForm } from '../components/PlantForm';
 
 export function AddPlantScreen({ navigation }: ScreenProps<'AddPlant'>): ReactNode {
   const { t } = useTranslation();
-  const saveCommand = useCommand(createPlant);
   return (
     <Screen>
       <Header title={t('plants.form.addTitle')} leading="close" />
       <PlantForm
-        saveCommand={saveCommand}
+        command={createPlant}
         onSaved={(plant) => navigation.replace('PlantDetail', { plantId: plant.id })}
       />
     </Screen>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { editPlant, type PlantInput } from '../../../commands/plants/savePlant';
-import { useCommand } from '../../../shared/hooks/useCommand';
+import { editPlant } from '../../../commands/plants/savePlant';
 import { usePlant } from '../../../shared/plants/usePlant';
 import type { ScreenProps } from '../../../shared/routes';
 import { Header } from '../../../shared/ui/Header';
@@ -16,9 +15,6 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
   const { t } = useTranslation();
   const { plantId } = route.params;
   const query = usePlant(plantId);
-  const saveCommand = useCommand((context, input: PlantInput) =>
-    editPlant(context, { ...input, plantId }),
-  );
   return (
     <Screen>
       <Header title={t('plants.form.editTitle')} leading="close" />
@@ -27,7 +23,7 @@ export function EditPlantScreen({ navigation, route }: ScreenProps<'EditPlant'>)
           plant ? (
             <PlantForm
               plant={plant}
-              saveCommand={saveCommand}
+              command={(context, fields) => editPlant(context, { ...fields, plantId })}
               onSaved={() => navigation.goBack()}
             />
           ) : (

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPlantSummaries } from '../../../database/plantRepository';
-import { filterPlants, type PlantSummary } from '../../../domain/plant';
+import type { PlantSummary } from '../../../domain/plant';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
+import { filterPlants } from '../../../shared/plants/filterPlants';
 import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
