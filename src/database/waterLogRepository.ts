@@ -19,16 +19,6 @@ export function findWaterLogOnDate(
   ]);
 }
 
-export function findLatestWaterLog(
-  executor: SqlExecutor,
-  propagationId: string,
-): Promise<WaterLog | null> {
-  return executor.selectFirstRow(
-    'SELECT * FROM waterLogs WHERE propagationId = ? ORDER BY date DESC LIMIT 1',
-    [propagationId],
-  );
-}
-
 export function insertWaterLogs(executor: SqlExecutor, logs: readonly WaterLog[]): Promise<void> {
   return insertRows(executor, 'waterLogs', logs);
 }

@@ -82,8 +82,8 @@ export async function setLocations(
   const locationText = parseInput(locationSchema, input.location);
   const updatedAt = getCurrentTimestamp(context.clock);
   return commitWrite(context, async (transaction) => {
-    const location = await resolveLocation(transaction, locationText);
     const propagations = await listPropagationsByIds(transaction, input.propagationIds);
+    const location = await resolveLocation(transaction, locationText, propagations);
     await updatePropagationColumns(
       transaction,
       ['location', 'searchText', 'updatedAt'],

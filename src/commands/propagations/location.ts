@@ -1,5 +1,6 @@
-import { listLocations } from '../../database/locationQueries';
+import { countByLocation } from '../../database/locationQueries';
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import type { Propagation } from '../../domain/propagation';
 import { normalizeText, TEXT_LIMITS } from '../../domain/text';
 import { createTextSchema } from '../inputSchemas';
 
@@ -8,13 +9,21 @@ export const locationSchema = createTextSchema(TEXT_LIMITS.location);
 
 /**
  * Returns the value to store for `text`, an output of `locationSchema`: null when it is empty, and
- * the stored spelling when one differs from it only by case, accents or spacing.
+ * the stored spelling when one differs from it only by case, accents or spacing. A spelling that
+ * only `editedPropagations` have is not reused, so that the user can correct it.
  */
-export async function resolveLocation(executor: SqlExecutor, text: string): Promise<string | null> {
+export async function resolveLocation(
+  executor: SqlExecutor,
+  text: string,
+  editedPropagations: readonly Propagation[] = [],
+): Promise<string | null> {
   if (text === '') {
     return null;
   }
-  const normalizedText = normalizeText(text);
-  const locations = await listLocations(executor);
-  return locations.find((location) => normalizeText(location) === normalizedText) ?? text;
+  const match = (await countByLocation(executor)).find(
+    ({ location, count }) =>
+      normalizeText(location) === normalizeText(text) &&
+      count > editedPropagations.filter((edited) => edited.location === location).length,
+  );
+  return match?.location ?? text;
 }

@@ -94,6 +94,14 @@ describe('setLocations', () => {
     expect(await readPropagations(propagationIds)).toMatchObject([{ location: expected }]);
   });
 
+  it('corrects a spelling that no other propagation has', async () => {
+    const propagationIds = await seedIds([{ location: 'porch' }]);
+
+    await setLocations(context, { propagationIds, location: 'Porch' });
+
+    expect(await readPropagations(propagationIds)).toMatchObject([{ location: 'Porch' }]);
+  });
+
   it('makes the new location searchable', async () => {
     const propagationIds = await seedIds([{}]);
 
