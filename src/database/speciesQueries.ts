@@ -1,10 +1,8 @@
-import type { Propagation } from '../domain/propagation';
+import type { SpeciesIdentity } from '../domain/species';
 import type { SqlExecutor } from './SqlExecutor';
 
-export type UsedSpecies = Pick<Propagation, 'species' | 'speciesKey'>;
-
 /** Returns each distinct species of the propagations and plants, the most used first. */
-export function listUsedSpecies(executor: SqlExecutor): Promise<UsedSpecies[]> {
+export function listUsedSpecies(executor: SqlExecutor): Promise<SpeciesIdentity[]> {
   return executor.selectRows(`
     SELECT species, speciesKey FROM (
       SELECT species, speciesKey, count(*) AS useCount FROM propagations

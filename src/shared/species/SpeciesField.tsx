@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
-import type { Propagation } from '../../domain/propagation';
+import type { SpeciesIdentity } from '../../domain/species';
 import { prepareSpeciesIndex } from '../../species/speciesIndex';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -12,11 +12,9 @@ import { Touchable } from '../ui/Touchable';
 import { SuggestionRow } from './SuggestionRow';
 import { useSpeciesSuggestions } from './useSpeciesSuggestions';
 
-type SpeciesValue = Pick<Propagation, 'species' | 'speciesKey'>;
-
 interface SpeciesFieldProps {
-  value: SpeciesValue;
-  onChange: (value: SpeciesValue) => void;
+  value: SpeciesIdentity;
+  onChange: (value: SpeciesIdentity) => void;
   error?: string;
   ref?: Ref<TextInput>;
   /** Stands to the left of the input. The suggestions use the full width below both. */
@@ -43,7 +41,7 @@ export function SpeciesField({
     onChange({ species, speciesKey: null });
   }
 
-  function confirmValue({ species, speciesKey }: SpeciesValue): void {
+  function confirmValue({ species, speciesKey }: SpeciesIdentity): void {
     setIsListOpen(false);
     Keyboard.dismiss();
     onChange({ species, speciesKey });

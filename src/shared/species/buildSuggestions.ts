@@ -1,4 +1,4 @@
-import type { UsedSpecies } from '../../database/speciesQueries';
+import type { SpeciesIdentity } from '../../domain/species';
 import { normalizeText } from '../../domain/text';
 import type { SpeciesMatch } from '../../species/searchSpecies';
 import { findSpeciesByName } from '../../species/speciesCatalog';
@@ -7,7 +7,7 @@ import { findSpeciesByName } from '../../species/speciesCatalog';
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_USED_SUGGESTION_COUNT = 3;
 
-export interface Suggestion extends UsedSpecies {
+export interface Suggestion extends SpeciesIdentity {
   /** Null when the plant is known only by `species`. */
   commonName: string | null;
   /** The name that matched the query, when it is neither `commonName` nor `species`. */
@@ -29,7 +29,7 @@ function createListSuggestion(match: SpeciesMatch, isUsedBefore: boolean): Sugge
   };
 }
 
-function createFreeTextSuggestion({ species }: UsedSpecies): Suggestion {
+function createFreeTextSuggestion({ species }: SpeciesIdentity): Suggestion {
   return {
     species,
     speciesKey: null,
@@ -40,7 +40,7 @@ function createFreeTextSuggestion({ species }: UsedSpecies): Suggestion {
   };
 }
 
-function resolveSpeciesKey({ species, speciesKey }: UsedSpecies): number | null {
+function resolveSpeciesKey({ species, speciesKey }: SpeciesIdentity): number | null {
   return speciesKey ?? findSpeciesByName(species)?.id ?? null;
 }
 
@@ -60,7 +60,7 @@ function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
 export function buildSuggestions(
   query: string,
   matches: readonly SpeciesMatch[],
-  usedSpecies: readonly UsedSpecies[],
+  usedSpecies: readonly SpeciesIdentity[],
 ): Suggestion[] {
   const usedKeys = new Set(usedSpecies.map(resolveSpeciesKey));
   const listSuggestions = matches.map((match) =>
