@@ -89,8 +89,7 @@ export const detail = {
     reopened: 'Cutting reopened',
   },
   transfer: {
-    message:
-      'It moves to Finished and its reminders stop. Its stage and your Stats stay as they are.',
+    message: 'It moves to Finished and its reminders stop. Its stage and your Stats don’t change.',
     note: 'Note (optional)',
     placeholder: 'To Maya, swapped for a hoya',
     date: 'When did it leave?',

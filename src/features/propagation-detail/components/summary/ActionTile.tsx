@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 0,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderRadius: RADIUS.control,
   },

@@ -73,6 +73,7 @@ function Step({ propagation, stage }: StepProps): ReactNode {
         color="secondaryText"
         isCentered
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.date}
       >
         {dateText}
       </AppText>
@@ -102,5 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   line: { flex: 1, height: 3, backgroundColor: colors.fill },
   reachedLine: { backgroundColor: colors.accent },
+  date: { paddingHorizontal: 3 },
   hidden: { opacity: 0 },
 }));
