@@ -24,7 +24,7 @@ function getTemplateValues(propagation: Propagation): TemplateValues {
   };
 }
 
-export function buildBlankValues(today: CalendarDate): CreatePropagationsInput {
+function buildBlankValues(today: CalendarDate): CreatePropagationsInput {
   return {
     species: '',
     speciesKey: null,

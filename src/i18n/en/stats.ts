@@ -22,7 +22,7 @@ export const stats = {
   },
   methods: {
     title: 'By method',
-    description: 'Of those that were established or failed',
+    description: 'Success among your finished cuttings',
     creditNote:
       'A cutting counts for the method it rooted in, or the one it started in if it never rooted.',
   },

@@ -1,9 +1,10 @@
 import { seedPropagation, seedPropagations } from '../../../../dev/seeding/seedRecords';
+import { buildCreateInput } from '../../../../test/commandInputs';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
+import { requireValue } from '../../../../test/requireValue';
 import { listPropagationPhotos } from '../../../database/photoRepository';
 import { countPropagations, findPropagation } from '../../../database/propagationRepository';
 import { findWaterLogOnDate } from '../../../database/waterLogRepository';
-import { buildBlankValues } from '../../../features/propagation-form/initialValues';
 import { waitForDeviceSync } from '../../device-sync/syncDeviceState';
 import { createPropagations, type CreatePropagationsInput } from '../createPropagations';
 import { deletePropagations } from '../deletePropagations';
@@ -18,16 +19,12 @@ beforeEach(async () => {
 });
 
 function createBatch(fields: Partial<CreatePropagationsInput> = {}) {
-  return createPropagations(context, {
-    ...buildBlankValues('2027-03-10'),
-    species: 'Pothos',
-    ...fields,
-  });
+  return createPropagations(context, buildCreateInput(fields));
 }
 
 async function createAndLoad(fields: Partial<CreatePropagationsInput> = {}) {
   const { propagations } = await createBatch(fields);
-  return loadPropagation(context.database, propagations[0]?.id ?? '');
+  return loadPropagation(context.database, requireValue(propagations[0]).id);
 }
 
 function listPhotoFiles() {

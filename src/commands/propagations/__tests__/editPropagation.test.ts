@@ -1,10 +1,10 @@
 import { seedPlant, seedPropagation } from '../../../../dev/seeding/seedRecords';
+import { buildEditInput } from '../../../../test/commandInputs';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { insertDatedNotes } from '../../../database/datedNoteRepository';
 import { listMethodChanges } from '../../../database/methodChangeRepository';
 import { listPropagationPhotos } from '../../../database/photoRepository';
 import type { Method } from '../../../domain/propagation';
-import { buildEditValues } from '../../../features/propagation-form/initialValues';
 import { waitForDeviceSync } from '../../device-sync/syncDeviceState';
 import { editPropagation, type EditPropagationInput } from '../editPropagation';
 import { movePropagation } from '../methodChanges';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 async function editAndLoad(id: string, changes: Partial<EditPropagationInput>) {
   const stored = await loadPropagation(context.database, id);
-  await editPropagation(context, { ...buildEditValues(stored), ...changes });
+  await editPropagation(context, buildEditInput(stored, changes));
   return loadPropagation(context.database, id);
 }
 
