@@ -40,10 +40,10 @@ export const backup = {
     failed: 'The file couldn’t be restored. Check your free storage and try again.',
   },
   fileErrors: {
-    notZip: 'That file isn’t a ZIP. A backup has a name like “rootkin-backup…zip”.',
+    notZip: 'That file isn’t a ZIP. A backup’s name starts with “rootkin-backup”.',
     truncated: 'That file is incomplete or damaged. Try downloading or copying it again.',
     photoExport:
-      'That’s a photo export, which has no records in it. A backup has a name like “rootkin-backup…zip”.',
+      'That’s a photo export, which has no records in it. A backup’s name starts with “rootkin-backup”.',
     notBackup: 'That ZIP isn’t a Rootkin backup.',
     newerFormat: 'That backup was made by a newer Rootkin. Update the app, then try again.',
     invalidRecords: 'Some records in that backup are missing or damaged. Try another backup.',

@@ -8,6 +8,7 @@ import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
 const MIN_CELL_WIDTH = 124;
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 
 interface FactProps {
   icon: IconName;
@@ -24,14 +25,14 @@ export function FactGrid({ children }: { children: ReactNode }): ReactNode {
 
 export function Fact({ icon, label, value, onPress }: FactProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const cellProps = {
     'aria-label': `${label}: ${value}`,
     style: [styles.cell, { minWidth: MIN_CELL_WIDTH * Math.min(fontScale, 2) }],
   };
   const content = (
     <>
-      <IconCircle icon={icon} />
+      {width >= MIN_WINDOW_WIDTH_FOR_ICONS && <IconCircle icon={icon} />}
       <View style={styles.text}>
         <AppText variant="caption" color="secondaryText">
           {label}

@@ -10,6 +10,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactNo
   const bottomInset = use(TabBarLayoutContext)?.height ?? insets.bottom;
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
     >
