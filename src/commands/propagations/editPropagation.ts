@@ -96,7 +96,7 @@ async function applyEdit(
   await assertStartPrecedesEvents(context, transaction, fields);
   const edited = {
     ...stored,
-    ...(await resolvePropagationFields(transaction, fields)),
+    ...(await resolvePropagationFields(transaction, fields, stored)),
     ...pickReachedDates(stored, fields),
   };
   await savePropagation(context, transaction, stored, edited);

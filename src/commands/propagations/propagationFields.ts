@@ -38,10 +38,11 @@ export function getDefaultNickname(species: string, speciesKey: number | null): 
   return truncateText(entry?.commonNames[0] ?? species.trim(), TEXT_LIMITS.name);
 }
 
-/** Converts parsed fields to the values that a propagation stores. */
+/** Converts parsed fields to the values that a propagation stores. An edit passes `stored`. */
 export async function resolvePropagationFields(
   executor: SqlExecutor,
   fields: PropagationFields,
+  stored?: Propagation,
 ): Promise<Pick<Propagation, keyof Propagation & keyof PropagationFields>> {
   const { species, speciesKey, method, startDate, parentPlantId } = fields;
   return {
@@ -52,7 +53,7 @@ export async function resolvePropagationFields(
     parentPlantId,
     nickname: fields.nickname || getDefaultNickname(species, speciesKey),
     waterIntervalDays: method === 'water' ? fields.waterIntervalDays : null,
-    location: await resolveLocation(executor, fields.location),
+    location: await resolveLocation(executor, fields.location, stored ? [stored] : []),
     notes: convertEmptyToNull(fields.notes),
   };
 }

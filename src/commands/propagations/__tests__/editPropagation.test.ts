@@ -35,6 +35,12 @@ it('recalculates nextWaterDue from a new interval', async () => {
   expect((await editAndLoad(id, { waterIntervalDays: 3 })).nextWaterDue).toBe('2027-03-12');
 });
 
+it('corrects the case of a location that no other propagation uses', async () => {
+  const { id } = await seedPropagation(context, { location: 'kitchen' });
+
+  expect((await editAndLoad(id, { location: 'Kitchen' })).location).toBe('Kitchen');
+});
+
 it('adds a picked photo to the timeline', async () => {
   const { id } = await seedPropagation(context);
 
