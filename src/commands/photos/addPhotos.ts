@@ -6,6 +6,7 @@ import type { PickedPhoto } from '../../services/PhotoPicker';
 import type { AppContext } from '../AppContext';
 import { deletePhotoFiles, deleteTemporaryFile } from '../photoFiles';
 import { commitPropagationWrite } from '../propagations/savePropagation';
+import { recordUnexpectedError } from '../recordUnexpectedError';
 import { getUserMessage, UserFacingError } from '../UserFacingError';
 import { storePickedPhoto } from './photoStorage';
 
@@ -65,9 +66,7 @@ export async function addPhotos(
     try {
       result.addedPhotos.push(await addPhoto(context, propagationId, pickedPhoto));
     } catch (error) {
-      if (!(error instanceof UserFacingError)) {
-        context.crashReporter.recordError(error);
-      }
+      recordUnexpectedError(context, error);
       result.failureMessages.push(getUserMessage(error, t('photos.errors.saveFailed')));
     }
     await deleteTemporaryFile(context, pickedPhoto.path);

@@ -17,6 +17,8 @@ import type { PhotoHistory } from './usePhotoHistory';
 import type { PhotoPair } from './usePhotoPair';
 
 const COLUMN_COUNT = 3;
+/** Up to this many photos, the sheet is only as tall as its grid. */
+const MAX_UNVIRTUALIZED_COUNT = 9;
 
 interface PhotoPairPickerProps extends PhotoHistory {
   pair: PhotoPair;
@@ -36,6 +38,7 @@ function SidePicker({
   const otherPhoto = side === 'before' ? pair.after : pair.before;
   const label = t(`photos.pair.${side}.label`);
   const day = describePhotoDay(photo, propagation.startDate);
+  const isVirtualized = photos.length > MAX_UNVIRTUALIZED_COUNT;
 
   function selectPhoto(newPhoto: Photo): void {
     setIsPicking(false);
@@ -45,6 +48,7 @@ function SidePicker({
   function renderOption({ item }: { item: Photo }): ReactElement {
     return (
       <PhotoOption
+        key={item.id}
         photo={item}
         propagation={propagation}
         width={`${100 / COLUMN_COUNT}%`}
@@ -80,16 +84,20 @@ function SidePicker({
       {isPicking && (
         <Sheet
           title={t(`photos.pair.${side}.choose`)}
-          hasOwnList
+          hasOwnList={isVirtualized}
           onClose={() => setIsPicking(false)}
         >
-          <BottomSheetFlatList
-            data={photos}
-            numColumns={COLUMN_COUNT}
-            windowSize={3}
-            renderItem={renderOption}
-            contentContainerStyle={styles.grid}
-          />
+          {isVirtualized ? (
+            <BottomSheetFlatList
+              data={photos}
+              numColumns={COLUMN_COUNT}
+              windowSize={3}
+              renderItem={renderOption}
+              contentContainerStyle={styles.list}
+            />
+          ) : (
+            <View style={styles.grid}>{photos.map((item) => renderOption({ item }))}</View>
+          )}
         </Sheet>
       )}
     </>
@@ -119,5 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   thumbnail: { width: 40, height: 40, borderRadius: 10 },
   text: { flex: 1, marginLeft: SPACING.sm },
-  grid: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  list: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
 }));

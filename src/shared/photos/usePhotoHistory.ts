@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { listPropagationPhotos } from '../../database/photoRepository';
 import { findPropagation } from '../../database/propagationRepository';
@@ -23,7 +24,9 @@ export async function readPhotoHistory(
 }
 
 export function usePhotoHistory(propagationId: string): UseQueryResult<PhotoHistory | null> {
-  return useDatabaseQuery(['photoHistory', propagationId], ({ database }) =>
+  // With the route key, a screen never starts from an earlier screen's list, which can lack a photo.
+  const routeKey = useRoute().key;
+  return useDatabaseQuery(['photoHistory', propagationId, routeKey], ({ database }) =>
     readPhotoHistory(database, propagationId),
   );
 }

@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
   divider: {
     alignItems: 'flex-end',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 2 * RADIUS.card,
     borderRightWidth: 2,
     borderColor: FIXED_COLORS.onPicture,
   },

@@ -1,16 +1,27 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/photo';
-import { SPACING } from '../../../shared/theme/tokens';
+import { FIXED_COLORS } from '../../../shared/theme/colors';
 import { Picture, usePhotoSource } from '../../../shared/ui/Picture';
 import type { Rooting } from '../hooks/useRevealData';
+
+const CARD_COLOR = FIXED_COLORS.pictureBackground;
+/** The opacity eases in and out; a linear fade has a visible edge on a bright photo. */
+const FADE_COLORS = [
+  `${CARD_COLOR}00`,
+  `${CARD_COLOR}2A`,
+  `${CARD_COLOR}88`,
+  `${CARD_COLOR}DD`,
+  CARD_COLOR,
+] as const;
 
 interface CardPictureProps {
   rooting: Rooting;
   photo?: Photo;
   /** Called when the photo has loaded or failed. */
   onSettled?: () => void;
-  /** Drawn in the top left corner. */
+  /** Centred over the bottom edge. */
   children?: ReactNode;
 }
 
@@ -18,41 +29,42 @@ interface CardPictureProps {
 export function CardPicture({ rooting, photo, onSettled, children }: CardPictureProps): ReactNode {
   const getPhotoSource = usePhotoSource();
   const [isMissing, setIsMissing] = useState(false);
+  const stage = photo && photo.takenDate < rooting.rootDate ? 'cutting' : 'rooting';
 
   function showIllustration(): void {
     setIsMissing(true);
     onSettled?.();
   }
 
-  if (!photo || isMissing) {
-    const stage = photo && photo.takenDate < rooting.rootDate ? 'cutting' : 'rooting';
-    return (
-      <Picture
-        illustration={{ method: rooting.method, stage }}
-        style={styles.picture}
-        illustrationStyle={styles.illustration}
-      >
-        {children}
-      </Picture>
-    );
-  }
   return (
-    <View style={styles.picture}>
-      {/* Android captures on a software canvas, which rejects the hardware bitmaps expo-image may use. */}
-      <Image
-        testID="card-photo"
-        source={getPhotoSource(photo.localUri)}
-        fadeDuration={0}
-        onLoad={onSettled}
-        onError={showIllustration}
-        style={StyleSheet.absoluteFill}
-      />
-      {children}
+    <View style={styles.frame}>
+      {photo && !isMissing ? (
+        // Android captures on a software canvas, which rejects a hardware bitmap from expo-image.
+        <Image
+          testID="card-photo"
+          source={getPhotoSource(photo.localUri)}
+          fadeDuration={0}
+          onLoad={onSettled}
+          onError={showIllustration}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Picture
+          illustration={{ method: rooting.method, stage }}
+          style={StyleSheet.absoluteFill}
+          illustrationStyle={styles.illustration}
+        />
+      )}
+      <LinearGradient colors={FADE_COLORS} style={styles.fade}>
+        {children}
+      </LinearGradient>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { flex: 1, alignItems: 'flex-start', padding: SPACING.lg },
-  illustration: { top: '7%', bottom: '30%' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  illustration: { top: '8%', bottom: '5%' },
+  // The overlap hides the photo's edge when the card is scaled to a fractional size.
+  fade: { alignItems: 'center', justifyContent: 'center', height: 52, marginBottom: -1 },
 });

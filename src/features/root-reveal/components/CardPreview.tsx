@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIXED_COLORS } from '../../../shared/theme/colors';
+import { DARK_COLORS, FIXED_COLORS } from '../../../shared/theme/colors';
 import { RADIUS, SPACING } from '../../../shared/theme/tokens';
 import { CARD_SIZE } from './RevealCard';
 
@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    boxShadow: `0 8px 24px ${FIXED_COLORS.shadow}`,
+    boxShadow: `0 0 0 1px ${DARK_COLORS.fill}, 0 8px 24px ${FIXED_COLORS.shadow}`,
   },
 });

@@ -1,8 +1,10 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/photo';
 import { describePhotoDay } from '../../../shared/photos/describePhotoDay';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
+import { SPACING } from '../../../shared/theme/tokens';
 import type { Rooting } from '../hooks/useRevealData';
 import { CardPicture } from './CardPicture';
 import { CardSummary } from './CardSummary';
@@ -21,6 +23,7 @@ interface RevealCardProps {
 }
 
 export function RevealCard({ ref, rooting, photos, onReadyChange }: RevealCardProps): ReactNode {
+  const { t } = useTranslation();
   const [settledIds, setSettledIds] = useState<string[]>([]);
   const isReady = photos.every(({ id }) => settledIds.includes(id));
   useEffect(() => onReadyChange(isReady), [isReady, onReadyChange]);
@@ -45,15 +48,16 @@ export function RevealCard({ ref, rooting, photos, onReadyChange }: RevealCardPr
         ))}
       </View>
       <CardSummary {...rooting} />
+      <View style={styles.wordmark}>
+        <CardTag icon="sprout" label={t('common.appName')} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...CARD_SIZE,
-    justifyContent: 'flex-end',
-    backgroundColor: FIXED_COLORS.pictureBackground,
-  },
-  pictures: { position: 'absolute', inset: 0, flexDirection: 'row', gap: 2 },
+  card: { ...CARD_SIZE, backgroundColor: FIXED_COLORS.pictureBackground },
+  // The text is below the pictures and not over them, because roots are at the bottom of a photo.
+  pictures: { flex: 1, flexDirection: 'row', gap: 2 },
+  wordmark: { position: 'absolute', top: SPACING.lg, left: SPACING.lg },
 });

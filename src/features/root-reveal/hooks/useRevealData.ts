@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listMethodChanges } from '../../../database/methodChangeRepository';
 import type { SqlExecutor } from '../../../database/SqlExecutor';
+import { findCreditedMethod } from '../../../database/statisticsQueries';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { calculateDaysToRoot, type Method, type Propagation } from '../../../domain/propagation';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
@@ -29,10 +29,8 @@ async function readRooting(
   if (rootDate === null || daysToRoot === null) {
     return null;
   }
-  const methodChanges = await listMethodChanges(executor, id);
-  const method =
-    methodChanges.findLast(({ date }) => date >= rootDate)?.fromMethod ?? propagation.method;
-  return { species, method, startDate, rootDate, daysToRoot };
+  const method = await findCreditedMethod(executor, id);
+  return method && { species, method, startDate, rootDate, daysToRoot };
 }
 
 /** The data is null when the propagation has been deleted. */
