@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 import type { PreviewContext } from '../../dev/preview/createPreviewContext';
 import { createJpegFile } from '../createJpegFile';
 import { expect, test } from '../fixtures';
-import { chooseFiles, enterText, openPropagation, pressButton, pressTab } from '../userActions';
+import {
+  chooseFiles,
+  enterText,
+  getButton,
+  openPropagation,
+  pressButton,
+  pressTab,
+} from '../userActions';
 
 const UNREADABLE_FILE = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 const LONGEST_CAPTION = 'Roots all round the jar. '.repeat(8);
@@ -118,6 +125,8 @@ test('long names', async ({ page, openApp, captureScreen }) => {
 
   await pressButton(page, 'Add a photo of the roots');
   await chooseFiles(page, 'Choose from library', await createJpegFile(page));
+  await expect(page.getByText('Photo added')).toBeVisible();
+  await expect(getButton(page, 'Share')).toBeEnabled();
   await captureScreen('reveal-one-photo');
 
   await pressButton(page, 'Cancel');
