@@ -100,10 +100,10 @@ test('large family trees', async ({ page, openApp, captureScreen }) => {
   await searchAndOpenPlant(page, 'Pilea');
   await captureScreen('tree-500-nodes');
   await pressButton(page, 'Zoom out');
+  await captureScreen('tree-500-nodes-zoomed-out');
+  await pressButton(page, 'Zoom out');
   await pressButton(page, 'Show 3 cuttings of Pilea 8');
   await captureScreen('tree-500-nodes-expanded');
-  await pressButton(page, 'Zoom out');
-  await captureScreen('tree-500-nodes-zoomed-out');
   await pressButton(page, 'Back');
 
   await searchAndOpenPlant(page, 'Spider');

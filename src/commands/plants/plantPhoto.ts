@@ -6,20 +6,6 @@ import type { Plant } from '../../domain/plant';
 import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { deletePhotoFiles } from '../photoFiles';
-import { recordUnexpectedError } from '../recordUnexpectedError';
-
-/** Resolves with null when `storedPhoto` rejects, because a plant is saved without its photo. */
-export async function catchPhotoError(
-  context: AppContext,
-  storedPhoto: Promise<Photo>,
-): Promise<Photo | null> {
-  try {
-    return await storedPhoto;
-  } catch (error) {
-    recordUnexpectedError(context, error);
-    return null;
-  }
-}
 
 /** The plant's row must exist already, because the two rows refer to each other. */
 export async function attachPhoto(

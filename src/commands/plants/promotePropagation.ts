@@ -10,7 +10,7 @@ import { getPhotoPath } from '../photoFiles';
 import { copyStoredPhoto } from '../photos/photoStorage';
 import { loadPropagation } from '../propagations/savePropagation';
 import { UserFacingError } from '../UserFacingError';
-import { attachPhoto, catchPhotoError, commitPlantWrite } from './plantPhoto';
+import { attachPhoto, commitPlantWrite } from './plantPhoto';
 
 /** Copies the latest photo whose file exists. */
 async function copyLatestPhoto(
@@ -21,7 +21,7 @@ async function copyLatestPhoto(
   const { database, fileStorage } = context;
   for (const photo of await listPropagationPhotos(database, propagationId)) {
     if (await fileStorage.pathExists(getPhotoPath(fileStorage, photo.localUri))) {
-      return catchPhotoError(context, copyStoredPhoto(context, photo, { plantId }));
+      return copyStoredPhoto(context, photo, { plantId });
     }
   }
   return null;

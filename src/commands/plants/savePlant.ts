@@ -4,17 +4,20 @@ import {
   insertPlants,
   updatePlant,
 } from '../../database/plantRepository';
+import type { Photo } from '../../domain/photo';
 import type { Plant } from '../../domain/plant';
 import { t } from '../../i18n/i18n';
+import type { PickedPhoto } from '../../services/PhotoPicker';
 import type { AppContext } from '../AppContext';
 import { createId } from '../createId';
 import { getCurrentTimestamp } from '../currentTime';
 import { convertEmptyToNull, parseInput } from '../inputSchemas';
 import { deletePhotoFiles } from '../photoFiles';
 import { storePickedPhoto } from '../photos/photoStorage';
+import { recordUnexpectedError } from '../recordUnexpectedError';
 import { UserFacingError } from '../UserFacingError';
 import { type PlantFields, plantFieldsSchema } from './plantFields';
-import { attachPhoto, catchPhotoError, commitPlantWrite } from './plantPhoto';
+import { attachPhoto, commitPlantWrite } from './plantPhoto';
 
 export interface SavePlantResult {
   plant: Plant;
@@ -25,6 +28,20 @@ export interface SavePlantResult {
 function parsePlantFields(input: PlantFields): Pick<Plant, 'name' | 'species' | 'speciesKey'> {
   const { name, species, speciesKey } = parseInput(plantFieldsSchema, input);
   return { name, species: convertEmptyToNull(species), speciesKey };
+}
+
+/** Resolves with null on failure, so that the plant is still saved. */
+async function tryStorePhoto(
+  context: AppContext,
+  pickedPhoto: PickedPhoto,
+  plantId: string,
+): Promise<Photo | null> {
+  try {
+    return await storePickedPhoto(context, pickedPhoto, { plantId });
+  } catch (error) {
+    recordUnexpectedError(context, error);
+    return null;
+  }
 }
 
 export async function createPlant(
@@ -39,9 +56,7 @@ export async function createPlant(
     originPropagationId: null,
     createdAt: getCurrentTimestamp(context.clock),
   };
-  const owner = { plantId: newPlant.id };
-  const photo =
-    pickedPhoto && (await catchPhotoError(context, storePickedPhoto(context, pickedPhoto, owner)));
+  const photo = pickedPhoto && (await tryStorePhoto(context, pickedPhoto, newPlant.id));
 
   const plant = await commitPlantWrite(context, photo, async (transaction) => {
     await insertPlants(transaction, [newPlant]);
@@ -57,9 +72,7 @@ export async function editPlant(
 ): Promise<SavePlantResult> {
   const { plantId, pickedPhoto = null } = input;
   const fields = parsePlantFields(input);
-  const photo =
-    pickedPhoto &&
-    (await catchPhotoError(context, storePickedPhoto(context, pickedPhoto, { plantId })));
+  const photo = pickedPhoto && (await tryStorePhoto(context, pickedPhoto, plantId));
   const keepsStoredPhoto = photo === null && input.pickedPhoto !== null;
 
   let obsoletePhotoUris: string[] = [];

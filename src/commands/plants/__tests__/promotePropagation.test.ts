@@ -84,11 +84,13 @@ it('creates the plant without a photo when every file is missing', async () => {
   expect(await promotePropagation(context, propagationId)).toMatchObject({ photoId: null });
 });
 
-it('creates the plant without a photo when the copy fails', async () => {
+it('creates no plant when the photo cannot be copied', async () => {
   await seedDatedPhoto('2027-03-08');
   jest.spyOn(context.fileStorage, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
 
-  expect(await promotePropagation(context, propagationId)).toMatchObject({ photoId: null });
+  await expect(promotePropagation(context, propagationId)).rejects.toThrow();
+
+  expect(await findPromotedPlant(context.database, propagationId)).toBeNull();
 });
 
 it('refuses a propagation that is not established', async () => {

@@ -12,7 +12,7 @@ import {
 
 export interface TreeGestures {
   gesture: ComposedGesture;
-  /** True from the first movement of a pan until its momentum ends or the next touch begins. */
+  /** True from the first movement of a pan until the frame after its release. */
   isDragging: SharedValue<boolean>;
 }
 
@@ -21,11 +21,6 @@ export function useTreeGestures(
   { x, y, scale, getTransform, setTransform }: SharedTransform,
 ): TreeGestures {
   const isDragging = useSharedValue(false);
-
-  function endDrag(): void {
-    'worklet';
-    isDragging.set(false);
-  }
 
   const pan = Gesture.Pan()
     .averageTouches(true)
@@ -41,8 +36,9 @@ export function useTreeGestures(
     })
     .onEnd(({ velocityX, velocityY }) => {
       const ranges = getTranslationRanges(viewport, scale.get());
-      x.set(withDecay({ velocity: velocityX, clamp: ranges.x }, endDrag));
-      y.set(withDecay({ velocity: velocityY, clamp: ranges.y }, endDrag));
+      x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
+      y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
+      requestAnimationFrame(() => isDragging.set(false));
     });
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     setTransform(applyZoom(viewport, getTransform(), scaleChange, { x: focalX, y: focalY }));
