@@ -12,7 +12,16 @@ import { Badge } from '../../../../shared/ui/Badge';
 
 /** A longer nickname is set in smaller type. */
 const MAX_TITLE_LENGTH = 24;
-const SCRIM_FADE_COLORS = [FIXED_COLORS.transparentScrim, FIXED_COLORS.fillOnPicture] as const;
+
+const SCRIM_COLOR = `${FIXED_COLORS.pictureBackground}AD`;
+/** The alpha is eased, because a linear fade shows its edges on a pale photo. */
+const SCRIM_FADE_COLORS = [
+  `${FIXED_COLORS.pictureBackground}00`,
+  `${FIXED_COLORS.pictureBackground}16`,
+  `${FIXED_COLORS.pictureBackground}50`,
+  `${FIXED_COLORS.pictureBackground}92`,
+  SCRIM_COLOR,
+] as const;
 
 interface HeroCaptionProps {
   propagation: Propagation;
@@ -69,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   names: { paddingHorizontal: SPACING.lg, paddingBottom: RADIUS.card + SPACING.md },
-  scrim: { backgroundColor: FIXED_COLORS.fillOnPicture },
-  scrimFade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 56 },
+  scrim: { backgroundColor: SCRIM_COLOR },
+  scrimFade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 88 },
 });
