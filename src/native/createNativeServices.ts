@@ -1,12 +1,12 @@
 import type { Services } from '../services/Services';
 import { createCrashlyticsReporter } from './createCrashlyticsReporter';
 import { createNativeClock } from './createNativeClock';
+import { createNativeDateTimePicker } from './createNativeDateTimePicker';
+import { createNativeDevice } from './createNativeDevice';
 import { createNativeWidget } from './createNativeWidget';
 import { createSqliteDriver } from './createSqliteDriver';
 import { createStoreBilling } from './createStoreBilling';
 import { nativeArchiver } from './nativeArchiver';
-import { nativeDateTimePicker } from './nativeDateTimePicker';
-import { nativeDevice } from './nativeDevice';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImages } from './nativeImages';
@@ -16,19 +16,20 @@ import { createNotifeeReminders } from './reminders/createNotifeeReminders';
 
 export function createNativeServices(): Services {
   const clock = createNativeClock();
+  const crashReporter = createCrashlyticsReporter();
   return {
     archiver: nativeArchiver,
     billing: createStoreBilling(clock),
     clock,
-    crashReporter: createCrashlyticsReporter(),
+    crashReporter,
     databaseDriver: createSqliteDriver(),
-    dateTimePicker: nativeDateTimePicker,
-    device: nativeDevice,
+    dateTimePicker: createNativeDateTimePicker(clock),
+    device: createNativeDevice(crashReporter.recordError),
     documentPicker: nativeDocumentPicker,
     fileStorage: nativeFileStorage,
     images: nativeImages,
     photoPicker: nativePhotoPicker,
-    reminders: createNotifeeReminders(),
+    reminders: createNotifeeReminders(crashReporter.recordError),
     shareSheet: nativeShareSheet,
     widget: createNativeWidget(),
   };

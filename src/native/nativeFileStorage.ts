@@ -9,6 +9,7 @@ import {
   read,
   readDir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -32,7 +33,11 @@ export const nativeFileStorage: FileStorage = {
     }));
   },
   readTextFile: (path) => redactFailure('readFile', readFile(path, 'utf8')),
-  readFileHeader: (path, byteCount) => redactFailure('read', read(path, byteCount, 0, 'ascii')),
+  async readFileHeader(path, byteCount) {
+    // For an empty file, Android's `read` passes a length of -1 to the Base64 encoder.
+    const { size } = await redactFailure('stat', stat(path));
+    return size === 0 ? '' : redactFailure('read', read(path, byteCount, 0, 'ascii'));
+  },
   writeTextFile: (path, text) => redactFailure('writeFile', writeFile(path, text, 'utf8')),
   copyFile: (sourcePath, destinationPath) =>
     redactFailure('copyFile', copyFile(sourcePath, destinationPath)),

@@ -29,13 +29,14 @@ function createReminders({
   const settings = { authorizationStatus, android: { alarm } } as NotificationSettings;
   mockedNotifee.getNotificationSettings.mockResolvedValue(settings);
   const onWaterChangeAction = jest.fn(() => Promise.resolve());
-  const reminders = createNotifeeReminders();
+  const recordError = jest.fn();
+  const reminders = createNotifeeReminders(recordError);
   reminders.configure({
     channelName: 'Water changes',
     actionTitle: 'Changed water',
     onWaterChangeAction,
   });
-  return { reminders, onWaterChangeAction };
+  return { reminders, onWaterChangeAction, recordError };
 }
 
 function emitBackgroundEvent(type: EventType) {
@@ -142,6 +143,34 @@ it('reports the notification that launched the app on Android', async () => {
   await jest.runAllTimersAsync();
 
   expect(listener.mock.calls).toEqual([['pothos']]);
+});
+
+it('reads the launch notification once per process', () => {
+  const { reminders } = createReminders();
+
+  reminders.subscribeToPresses(jest.fn());
+  reminders.subscribeToPresses(jest.fn());
+
+  expect(mockedNotifee.getInitialNotification.mock.calls).toHaveLength(1);
+});
+
+it('records a failure to read the launch notification', async () => {
+  const error = new Error('no activity');
+  mockedNotifee.getInitialNotification.mockRejectedValue(error);
+  const { reminders, recordError } = createReminders();
+
+  reminders.subscribeToPresses(jest.fn());
+  await jest.runAllTimersAsync();
+
+  expect(recordError).toHaveBeenCalledWith(error);
+});
+
+it('registers the iOS action without the foreground option', async () => {
+  await createReminders().reminders.schedule('pothos', FIRE_AT, 'Title', 'Body');
+
+  expect(mockedNotifee.setNotificationCategories.mock.lastCall?.[0][0]?.actions).toEqual([
+    { id: 'changed-water', title: 'Changed water' },
+  ]);
 });
 
 it('runs the water change action from a background event', async () => {

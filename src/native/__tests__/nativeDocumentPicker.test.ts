@@ -1,10 +1,11 @@
-import { moveFile } from '@dr.pogodin/react-native-fs';
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { moveFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { type DocumentPickerResponse, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { nativeDocumentPicker } from '../nativeDocumentPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/app/files',
   moveFile: jest.fn(() => Promise.resolve()),
+  writeFile: jest.fn(() => Promise.resolve()),
 }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -39,4 +40,16 @@ it('rejects when the local copy fails, although the library resolves', async () 
   await expect(nativeDocumentPicker.pickFile('/cache/backup.zip')).rejects.toThrow(
     'status "error"',
   );
+});
+
+it('writes an empty file when Android refuses to copy one', async () => {
+  const emptyFile = { uri: 'content://empty', size: 0 } as DocumentPickerResponse;
+  jest.mocked(pick).mockResolvedValueOnce([emptyFile]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([{ status: 'error', sourceUri: '', copyError: 'No data was copied' }]);
+
+  await nativeDocumentPicker.pickFile('/cache/backup.zip');
+
+  expect(writeFile).toHaveBeenCalledWith('/cache/backup.zip', '', 'utf8');
 });

@@ -8,6 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     exists: () => Promise.resolve(false),
     copyFile: rejectMissingPath,
     readDir: rejectMissingPath,
+    stat: () => Promise.resolve({ size: 0 }),
     unlink: rejectMissingPath,
   };
 });
@@ -18,6 +19,10 @@ it('accepts deleting a missing path', async () => {
 
 it('lists nothing for a missing directory', async () => {
   expect(await nativeFileStorage.listDirectory('/missing')).toEqual([]);
+});
+
+it('returns an empty header for an empty file', async () => {
+  expect(await nativeFileStorage.readFileHeader('/empty.zip', 2)).toBe('');
 });
 
 it('keeps the path out of an error message', async () => {

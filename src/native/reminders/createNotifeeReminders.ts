@@ -7,6 +7,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import type { CrashReporter } from '../../services/CrashReporter';
 import type { ReminderConfiguration, Reminders } from '../../services/Reminders';
 import { createPressQueue } from './createPressQueue';
 import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
@@ -29,10 +30,7 @@ async function createChannelAndCategory({
     sound: 'default',
   });
   await notifee.setNotificationCategories([
-    {
-      id: CHANNEL_ID,
-      actions: [{ id: WATER_CHANGE_ACTION_ID, title: actionTitle, foreground: true }],
-    },
+    { id: CHANNEL_ID, actions: [{ id: WATER_CHANGE_ACTION_ID, title: actionTitle }] },
   ]);
 }
 
@@ -44,10 +42,11 @@ async function selectAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-export function createNotifeeReminders(): Reminders {
+export function createNotifeeReminders(recordError: CrashReporter['recordError']): Reminders {
   const pressQueue = createPressQueue();
   let configuration: ReminderConfiguration | null = null;
   let hasChannel = false;
+  let hasReadLaunchPress = false;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const propagationId = detail.notification?.id;
@@ -109,7 +108,11 @@ export function createNotifeeReminders(): Reminders {
     },
     dismissDelivered: (propagationId) => notifee.cancelDisplayedNotification(propagationId),
     subscribeToPresses(listener) {
-      void queueLaunchPress();
+      // A recreated activity subscribes again, and Notifee would repeat a press that was handled.
+      if (!hasReadLaunchPress) {
+        hasReadLaunchPress = true;
+        queueLaunchPress().catch(recordError);
+      }
       return pressQueue.subscribe(listener);
     },
   };

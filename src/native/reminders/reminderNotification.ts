@@ -2,7 +2,7 @@ import type { Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Reminder } from '../../services/Reminders';
 
-/** Also the id of the iOS category and of the notification group. */
+/** Also the id of the iOS category and thread. */
 export const CHANNEL_ID = 'water-changes';
 export const WATER_CHANGE_ACTION_ID = 'changed-water';
 
@@ -20,9 +20,9 @@ export function buildNotification(
     title: escapeText(title),
     body: escapeText(body),
     data: { fireAt: String(fireAt), title, body },
+    // No groupId: Android groups four or more notifications by itself only when they have none.
     android: {
       channelId: CHANNEL_ID,
-      groupId: CHANNEL_ID,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       actions: [{ title: actionTitle, pressAction: { id: WATER_CHANGE_ACTION_ID } }],

@@ -1,8 +1,9 @@
 import RNDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { uses24HourClock } from 'react-native-localize';
+import type { TimeZone } from '../domain/localTime';
 import type { DateTimePicker, DateTimePickerProps } from '../services/DateTimePicker';
+import { openAndroidPicker } from './openAndroidPicker';
 
 function IosPicker({
   mode,
@@ -31,23 +32,11 @@ function IosPicker({
 
 // The library's component would reopen the dialog, and reset its selection, on every render.
 function AndroidPicker({
-  mode,
-  value,
-  maximumDate,
-  onChange,
-  onCancel,
-}: DateTimePickerProps): ReactNode {
-  const openDialog = useEffectEvent(() => {
-    DateTimePickerAndroid.open({
-      mode,
-      value,
-      maximumDate,
-      timeZoneName: 'UTC',
-      is24Hour: uses24HourClock(),
-      onValueChange: (_event, newValue) => onChange(newValue),
-      onDismiss: onCancel,
-    });
-  });
+  timeZone,
+  ...props
+}: DateTimePickerProps & { timeZone: TimeZone }): ReactNode {
+  const { mode } = props;
+  const openDialog = useEffectEvent(() => openAndroidPicker(props, timeZone));
   useEffect(() => {
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
@@ -55,10 +44,15 @@ function AndroidPicker({
   return null;
 }
 
-export const nativeDateTimePicker: DateTimePicker =
-  Platform.OS === 'ios'
-    ? { presentation: 'inline', Component: IosPicker }
-    : { presentation: 'dialog', Component: AndroidPicker };
+export function createNativeDateTimePicker(timeZone: TimeZone): DateTimePicker {
+  if (Platform.OS === 'ios') {
+    return { presentation: 'inline', Component: IosPicker };
+  }
+  return {
+    presentation: 'dialog',
+    Component: (props) => <AndroidPicker {...props} timeZone={timeZone} />,
+  };
+}
 
 const styles = StyleSheet.create({
   centered: { alignSelf: 'center' },
