@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Propagation } from '../../../domain/propagation';
 import { useStackNavigation } from '../../../shared/routes';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
+
+/** Below this width, "Cutting #123" would be truncated before its number. */
+const MIN_FULL_TITLE_WIDTH = 360;
 
 interface DetailHeaderProps {
   /** Undefined while it is loading, and when it has been deleted. */
@@ -19,6 +23,8 @@ export function DetailHeader({
 }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const titleKey = width / fontScale < MIN_FULL_TITLE_WIDTH ? 'common.jarNumber' : 'detail.title';
   if (!propagation) {
     return <Header leading="back" title={t('detail.fallbackTitle')} />;
   }
@@ -26,7 +32,7 @@ export function DetailHeader({
   return (
     <Header
       leading="back"
-      title={showsNickname ? nickname : t('detail.title', { jarNumber })}
+      title={showsNickname ? nickname : t(titleKey, { jarNumber })}
       actions={
         <>
           <IconButton
