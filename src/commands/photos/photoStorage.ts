@@ -2,17 +2,17 @@ import { getLocalDate } from '../../domain/localTime';
 import { type Photo, PHOTO_DIRECTORY } from '../../domain/photo';
 import { t } from '../../i18n/i18n';
 import type { Clock } from '../../services/Clock';
-import type { FileStorage } from '../../services/FileStorage';
 import type { ImageFile, Images } from '../../services/Images';
 import type { PickedPhoto } from '../../services/PhotoPicker';
 import type { AppContext } from '../AppContext';
 import { createId } from '../createId';
+import { assertFreeSpace, BYTES_PER_MEGABYTE } from '../freeSpace';
 import { deletePhotoFiles, deleteTemporaryFile, getPhotoPath } from '../photoFiles';
 import { UserFacingError } from '../UserFacingError';
 
 const RESIZE_OPTIONS = { maxEdgePixels: 2048, jpegQuality: 0.8 };
 /** Enough for one resized photo and the database write that follows it. */
-const MIN_FREE_BYTE_COUNT = 5 * 1024 ** 2;
+const REQUIRED_BYTE_COUNT = 5 * BYTES_PER_MEGABYTE;
 
 type PhotoOwner = { propagationId: string } | { plantId: string };
 
@@ -32,16 +32,6 @@ function getCaptureTime(
   const currentTime = clock.getCurrentTime();
   const time = capturedAt === null ? currentTime : Math.min(Date.parse(capturedAt), currentTime);
   return { takenAt: new Date(time).toISOString(), takenDate: getLocalDate(time, clock) };
-}
-
-async function assertFreeSpace(fileStorage: FileStorage): Promise<void> {
-  const freeByteCount = await fileStorage.getFreeByteCount();
-  if (freeByteCount < MIN_FREE_BYTE_COUNT) {
-    throw new UserFacingError(
-      `freeByteCount ${freeByteCount} is below ${MIN_FREE_BYTE_COUNT}`,
-      t('photos.errors.storageFull'),
-    );
-  }
 }
 
 async function resizePickedPhoto(images: Images, { path }: PickedPhoto): Promise<ImageFile> {
@@ -79,7 +69,7 @@ export async function storePickedPhoto(
 ): Promise<Photo> {
   const identity = createPhotoIdentity(owner);
   const captureTime = getCaptureTime(context.clock, pickedPhoto);
-  await assertFreeSpace(context.fileStorage);
+  await assertFreeSpace(context.fileStorage, REQUIRED_BYTE_COUNT);
   const { path, width, height } = await resizePickedPhoto(context.images, pickedPhoto);
   try {
     await writePhotoFile(context, path, identity.localUri);
@@ -96,7 +86,7 @@ export async function copyStoredPhoto(
   owner: PhotoOwner,
 ): Promise<Photo> {
   const copy = { ...photo, ...createPhotoIdentity(owner) };
-  await assertFreeSpace(context.fileStorage);
+  await assertFreeSpace(context.fileStorage, REQUIRED_BYTE_COUNT);
   await writePhotoFile(context, getPhotoPath(context.fileStorage, photo.localUri), copy.localUri);
   return copy;
 }

@@ -76,7 +76,6 @@ export const photos = {
   errors: {
     unreadable:
       'A photo couldn’t be read. If it’s kept in the cloud, open it in your photo library first, or choose another.',
-    storageFull: 'Your phone’s storage is full. Free up some space and try again.',
     saveFailed: 'A photo couldn’t be saved. Check your free storage and try again.',
     deleted: 'This photo has been deleted.',
   },

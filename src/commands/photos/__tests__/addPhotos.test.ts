@@ -133,7 +133,7 @@ describe('failures', () => {
     const { failureMessages } = await addFakePhotos({}, {});
 
     expect(await listPhotos()).toHaveLength(1);
-    expect(failureMessages).toEqual([expect.stringContaining('storage is full')]);
+    expect(failureMessages).toEqual([expect.stringContaining('Free up 5 MB')]);
   });
 
   it('leaves neither a row nor a partial file when the file write fails', async () => {
