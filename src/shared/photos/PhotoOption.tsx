@@ -8,7 +8,7 @@ import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Picture } from '../ui/Picture';
 import { Touchable } from '../ui/Touchable';
-import { describePhotoDay } from './describePhotoDay';
+import { describeDay } from './describeDay';
 
 interface PhotoOptionProps {
   photo: Photo;
@@ -30,7 +30,7 @@ export function PhotoOption({
 }: PhotoOptionProps): ReactNode {
   const styles = useStyles();
   const { formatDate } = useFormatter();
-  const day = describePhotoDay(photo, propagation.startDate);
+  const day = describeDay(photo.takenDate, propagation.startDate);
   return (
     <Touchable
       role="radio"

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/overlays/Sheet';
 import { Picture } from '../ui/Picture';
 import { Touchable } from '../ui/Touchable';
-import { describePhotoDay } from './describePhotoDay';
+import { describeDay } from './describeDay';
 import { PhotoOption } from './PhotoOption';
 import type { PhotoHistory } from './usePhotoHistory';
 import type { PhotoPair } from './usePhotoPair';
@@ -37,7 +37,7 @@ function SidePicker({
   const photo = pair[side];
   const otherPhoto = side === 'before' ? pair.after : pair.before;
   const label = t(`photos.pair.${side}.label`);
-  const day = describePhotoDay(photo, propagation.startDate);
+  const day = describeDay(photo.takenDate, propagation.startDate);
   const isVirtualized = photos.length > MAX_UNVIRTUALIZED_COUNT;
 
   function selectPhoto(newPhoto: Photo): void {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Photo } from '../../../domain/photo';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { describePhotoDay } from '../../../shared/photos/describePhotoDay';
+import { describeDay } from '../../../shared/photos/describeDay';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
 import { ThemeContext, THEMES } from '../../../shared/theme/theme';
 import { RADIUS, SPACING } from '../../../shared/theme/tokens';
@@ -47,7 +47,7 @@ export function ViewerPanel({
           />
           <View accessible style={styles.day}>
             <AppText variant="heading" isCentered>
-              {describePhotoDay(photo, startDate)}
+              {describeDay(photo.takenDate, startDate)}
             </AppText>
             <AppText variant="detail" color="secondaryText" isCentered>
               {formatDate(photo.takenDate)}

@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/photo';
-import { describePhotoDay } from '../../../shared/photos/describePhotoDay';
+import { describeDay } from '../../../shared/photos/describeDay';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
 import { SPACING } from '../../../shared/theme/tokens';
 import type { Rooting } from '../hooks/useRevealData';
@@ -43,7 +43,9 @@ export function RevealCard({ ref, rooting, photos, onReadyChange }: RevealCardPr
             photo={photo}
             onSettled={() => markSettled(photo.id)}
           >
-            {photos.length > 1 && <CardTag label={describePhotoDay(photo, rooting.startDate)} />}
+            {photos.length > 1 && (
+              <CardTag label={describeDay(photo.takenDate, rooting.startDate)} />
+            )}
           </CardPicture>
         ))}
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CalendarDate } from '../../../../domain/calendarDate';
 import type { TimelineEvent } from '../../../../domain/timeline';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { describePhotoDay } from '../../../../shared/photos/describePhotoDay';
+import { describeDay } from '../../../../shared/photos/describeDay';
 import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
@@ -24,10 +24,7 @@ export function EventRow({ event, startDate, onOpenOverlay }: EventRowProps): Re
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { icon, title, text, overlay } = describeEvent(event);
-  const dateParts = [
-    describePhotoDay({ takenDate: event.date }, startDate),
-    formatDate(event.date),
-  ];
+  const dateParts = [describeDay(event.date, startDate), formatDate(event.date)];
   const rowProps = {
     testID: 'timeline-entry',
     'aria-label': [title, ...dateParts, text].filter(Boolean).join(', '),

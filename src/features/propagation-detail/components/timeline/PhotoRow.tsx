@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../../domain/photo';
 import type { Propagation } from '../../../../domain/propagation';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { describePhotoDay } from '../../../../shared/photos/describePhotoDay';
+import { describeDay } from '../../../../shared/photos/describeDay';
 import { useStackNavigation } from '../../../../shared/routes';
 import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
@@ -20,7 +20,7 @@ interface PhotoRowProps {
 export function PhotoRow({ photo, propagation }: PhotoRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const dayText = describePhotoDay(photo, propagation.startDate);
+  const dayText = describeDay(photo.takenDate, propagation.startDate);
   const dateText = useFormatter().formatDate(photo.takenDate);
   const labelParts = [t('detail.timeline.photo'), dayText, dateText, photo.caption];
   return (
