@@ -1,3 +1,4 @@
+import type { SpeciesIdentity } from '../domain/species';
 import { POPULAR_SPECIES } from './popularSpecies';
 import type { SpeciesRow } from './SpeciesRow';
 import { SPECIES_ROWS } from './speciesRows';
@@ -47,7 +48,11 @@ export function listSpeciesNames(entry: SpeciesEntry): string[] {
   return [entry.scientificName, ...entry.commonNames, ...entry.formerNames];
 }
 
-export function findSpeciesById(id: number): SpeciesEntry | null {
+/** `id` is a record's `speciesKey`, which is null for free text. */
+export function findSpeciesById(id: number | null): SpeciesEntry | null {
+  if (id === null) {
+    return null;
+  }
   entriesById ??= new Map(listSpecies().map((entry) => [entry.id, entry]));
   return entriesById.get(id) ?? null;
 }
@@ -86,4 +91,15 @@ export function findSpeciesByName(text: string): SpeciesEntry | null {
   const nameMap = nameMapsByInitial.get(initial) ?? buildNameMap(initial);
   nameMapsByInitial.set(initial, nameMap);
   return nameMap.get(key) ?? null;
+}
+
+/** Finds the entry that a record refers to by its key, or else names in free text. */
+export function findSpecies({ species, speciesKey }: SpeciesIdentity): SpeciesEntry | null {
+  return speciesKey === null ? findSpeciesByName(species) : findSpeciesById(speciesKey);
+}
+
+/** The names by which a search finds this species: its text, and every name of its entry. */
+export function listSearchableNames(identity: SpeciesIdentity): string[] {
+  const entry = findSpecies(identity);
+  return [identity.species, ...(entry ? listSpeciesNames(entry) : [])];
 }

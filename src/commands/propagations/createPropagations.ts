@@ -3,7 +3,7 @@ import { reserveJarNumbers } from '../../database/jarNumberRepository';
 import { insertPropagations } from '../../database/propagationRepository';
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { insertWaterLogs } from '../../database/waterLogRepository';
-import { BATCH_SIZE, buildBatchNickname } from '../../domain/batch';
+import { buildBatchNickname } from '../../domain/batch';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { Propagation } from '../../domain/propagation';
 import type { WaterLog } from '../../domain/propagationEvents';
@@ -19,16 +19,17 @@ import { readRemainingSlots } from '../premium/entitlement';
 import { UserFacingError } from '../UserFacingError';
 import { addFirstPhoto } from './addFirstPhoto';
 import { assertNotInFuture, assertValidEventDate } from './dateAssertions';
-import { propagationFieldsSchema, resolvePropagationFields } from './propagationFields';
+import {
+  batchSizeSchema,
+  propagationFieldsSchema,
+  resolvePropagationFields,
+} from './propagationFields';
 import { deriveStoredFields } from './savePropagation';
 
 export const createPropagationsSchema = propagationFieldsSchema.extend({
   /** Ignored unless `acceptsLastWaterChange`. */
   lastWaterChange: calendarDateSchema.nullable(),
-  count: z
-    .int(t('form.errors.batchSize', { ...BATCH_SIZE }))
-    .min(BATCH_SIZE.min)
-    .max(BATCH_SIZE.max),
+  count: batchSizeSchema,
 });
 
 export type CreatePropagationsInput = z.infer<typeof createPropagationsSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import { BATCH_SIZE } from '../../domain/batch';
 import { METHODS, type Propagation } from '../../domain/propagation';
 import { TEXT_LIMITS, truncateText } from '../../domain/text';
 import { WATER_INTERVAL_DAYS } from '../../domain/waterSchedule';
@@ -9,10 +10,19 @@ import { findSpeciesById } from '../../species/speciesCatalog';
 import { calendarDateSchema, convertEmptyToNull, createTextSchema } from '../inputSchemas';
 import { locationSchema, resolveLocation } from './location';
 
-export const waterIntervalSchema = z
-  .int(t('form.errors.waterInterval', { ...WATER_INTERVAL_DAYS }))
-  .min(WATER_INTERVAL_DAYS.min)
-  .max(WATER_INTERVAL_DAYS.max);
+function createRangeSchema({ min, max }: { min: number; max: number }, message: string): z.ZodInt {
+  return z.int(message).min(min, message).max(max, message);
+}
+
+export const waterIntervalSchema = createRangeSchema(
+  WATER_INTERVAL_DAYS,
+  t('form.errors.waterInterval', { ...WATER_INTERVAL_DAYS }),
+);
+
+export const batchSizeSchema = createRangeSchema(
+  BATCH_SIZE,
+  t('form.errors.batchSize', { ...BATCH_SIZE }),
+);
 
 /** The fields that creating and editing a propagation have in common. */
 export const propagationFieldsSchema = z.object({
@@ -34,8 +44,8 @@ export type PropagationFields = z.infer<typeof propagationFieldsSchema>;
 
 /** The nickname of a propagation whose nickname field is blank. */
 export function getDefaultNickname(species: string, speciesKey: number | null): string {
-  const entry = speciesKey === null ? null : findSpeciesById(speciesKey);
-  return truncateText(entry?.commonNames[0] ?? species.trim(), TEXT_LIMITS.name);
+  const everydayName = findSpeciesById(speciesKey)?.commonNames[0];
+  return truncateText(everydayName ?? species.trim(), TEXT_LIMITS.name);
 }
 
 /** Converts parsed fields to the values that a propagation stores. An edit passes `stored`. */

@@ -1,6 +1,6 @@
 import type { SpeciesIdentity } from '../../domain/species';
 import { normalizeText } from '../../domain/text';
-import { findSpeciesById, listSpeciesNames } from '../../species/speciesCatalog';
+import { findSpeciesById, listSearchableNames } from '../../species/speciesCatalog';
 
 interface SpeciesNames {
   name: string;
@@ -9,7 +9,7 @@ interface SpeciesNames {
 }
 
 export function getSpeciesNames({ species, speciesKey }: SpeciesIdentity): SpeciesNames {
-  const entry = speciesKey === null ? null : findSpeciesById(speciesKey);
+  const entry = findSpeciesById(speciesKey);
   if (!entry) {
     return { name: species };
   }
@@ -17,7 +17,6 @@ export function getSpeciesNames({ species, speciesKey }: SpeciesIdentity): Speci
   return name === entry.scientificName ? { name } : { name, scientificName: entry.scientificName };
 }
 
-export function buildSpeciesSearchText({ species, speciesKey }: SpeciesIdentity): string {
-  const entry = speciesKey === null ? null : findSpeciesById(speciesKey);
-  return normalizeText(entry ? listSpeciesNames(entry).join(' ') : species);
+export function buildSpeciesSearchText(identity: SpeciesIdentity): string {
+  return normalizeText(listSearchableNames(identity).join(' '));
 }

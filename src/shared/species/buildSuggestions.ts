@@ -1,7 +1,7 @@
 import type { SpeciesIdentity } from '../../domain/species';
 import { normalizeText } from '../../domain/text';
 import type { SpeciesMatch } from '../../species/searchSpecies';
-import { findSpeciesByName } from '../../species/speciesCatalog';
+import { findSpecies, findSpeciesByName } from '../../species/speciesCatalog';
 
 /** About as many rows as fit between the field and the keyboard on a typical phone. */
 const MAX_SUGGESTION_COUNT = 5;
@@ -40,10 +40,6 @@ function createFreeTextSuggestion({ species }: SpeciesIdentity): Suggestion {
   };
 }
 
-function resolveSpeciesKey({ species, speciesKey }: SpeciesIdentity): number | null {
-  return speciesKey ?? findSpeciesByName(species)?.id ?? null;
-}
-
 function containsEveryWord(text: string, query: string): boolean {
   const normalizedText = normalizeText(text);
   return normalizeText(query)
@@ -62,12 +58,12 @@ export function buildSuggestions(
   matches: readonly SpeciesMatch[],
   usedSpecies: readonly SpeciesIdentity[],
 ): Suggestion[] {
-  const usedKeys = new Set(usedSpecies.map(resolveSpeciesKey));
+  const usedKeys = new Set(usedSpecies.map((used) => findSpecies(used)?.id));
   const listSuggestions = matches.map((match) =>
     createListSuggestion(match, usedKeys.has(match.id)),
   );
   const freeTextSuggestions = usedSpecies
-    .filter((used) => resolveSpeciesKey(used) === null && containsEveryWord(used.species, query))
+    .filter((used) => findSpecies(used) === null && containsEveryWord(used.species, query))
     .map(createFreeTextSuggestion);
   const usedSuggestions = removeDuplicates([
     ...listSuggestions.filter(({ isUsedBefore }) => isUsedBefore),
