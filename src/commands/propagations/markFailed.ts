@@ -15,7 +15,9 @@ export async function applyFailure(
   propagation: Propagation,
   { failedDate, failureReason }: Failure,
 ): Promise<void> {
-  assertNotFinished(propagation);
+  if (propagation.outcome !== 'failed') {
+    assertNotFinished(propagation);
+  }
   await savePropagation(context, transaction, propagation, {
     outcome: 'failed',
     failedDate,
@@ -23,16 +25,14 @@ export async function applyFailure(
   });
 }
 
-/** A repeated request does nothing. */
+/** Records a failure, or replaces the date and the reason of the recorded one. */
 export function markFailed(
   context: AppContext,
   input: Failure & { propagationId: string },
 ): Promise<void> {
-  return commitPropagationWrite(context, input.propagationId, async (transaction, propagation) => {
-    if (propagation.outcome !== 'failed') {
-      await applyFailure(context, transaction, propagation, input);
-    }
-  });
+  return commitPropagationWrite(context, input.propagationId, (transaction, propagation) =>
+    applyFailure(context, transaction, propagation, input),
+  );
 }
 
 /** Returns a failed propagation to the stage that it had reached. */

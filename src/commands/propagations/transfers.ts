@@ -12,19 +12,17 @@ interface TransferInput {
   note: string;
 }
 
-/** Records that a propagation was given away or sold. A repeated request does nothing. */
+/** Records that a propagation was given away or sold, or replaces the recorded date and note. */
 export function markTransferred(
   context: AppContext,
   { propagationId, date, note }: TransferInput,
 ): Promise<void> {
-  return commitPropagationWrite(context, propagationId, async (transaction, propagation) => {
-    if (propagation.transferredDate === null) {
-      await savePropagation(context, transaction, propagation, {
-        transferredDate: date,
-        transferNote: convertEmptyToNull(parseInput(transferNoteSchema, note)),
-      });
-    }
-  });
+  return commitPropagationWrite(context, propagationId, (transaction, propagation) =>
+    savePropagation(context, transaction, propagation, {
+      transferredDate: date,
+      transferNote: convertEmptyToNull(parseInput(transferNoteSchema, note)),
+    }),
+  );
 }
 
 export function undoTransfer(context: AppContext, propagationId: string): Promise<void> {

@@ -33,7 +33,7 @@ export const detail = {
   advance: {
     confirm: 'Move to {{stage}}',
     done: 'Moved to {{stage}}',
-    undone: 'Back at {{stage}}',
+    undone: 'Moved back to {{stage}}',
     rooting: {
       title: 'Roots are showing',
       message: 'Rooting starts on the day you first see roots. That day sets its days to root.',
@@ -41,13 +41,13 @@ export const detail = {
     },
     potting: {
       title: 'Into a pot',
-      message: 'Once it is potted, a cutting gets no water reminders.',
+      message: 'Potting starts when it gets a pot of its own. Any water reminders stop.',
       date: 'When did you pot it?',
     },
     established: {
       title: 'Growing on its own',
       message: 'This is the last stage. It counts as a success in Stats.',
-      date: 'When had it settled in?',
+      date: 'When did it settle in?',
     },
   },
   undoEstablished: {
@@ -85,6 +85,8 @@ export const detail = {
     statusTitle: 'Failed on {{date}}',
     reason: 'Reason: {{reason}}',
     noReason: 'If it pulls through after all, reopen it.',
+    saved: 'Saved as failed',
+    edit: 'Change the reason or date',
     reopen: 'Reopen',
     reopened: 'Cutting reopened',
   },
@@ -95,6 +97,8 @@ export const detail = {
     date: 'When did it leave?',
     statusTitle: 'Went to a new home on {{date}}',
     noNote: 'It stays in your records and in the family tree.',
+    saved: 'Saved as given away or sold',
+    edit: 'Change the note or date',
     undo: 'I still have it',
     undone: 'Back in your care',
   },

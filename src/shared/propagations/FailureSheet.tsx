@@ -1,29 +1,36 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../commands/propagations/markFailed';
-import { FAILURE_REASONS, type FailureReason } from '../../domain/propagation';
+import { FAILURE_REASONS } from '../../domain/propagation';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/form/Field';
 import { EventDateSheet, type ShowError } from './EventDateSheet';
 
 interface FailureSheetProps {
   title: string;
+  /** The failure to correct. Without one, the sheet records a failure. */
+  storedFailure?: Failure | null;
   isBusy: boolean;
   onConfirm: (failure: Failure, showError: ShowError) => void;
   onClose: () => void;
 }
 
 /** Asks for the date of a failure and, optionally, its reason. */
-export function FailureSheet({ onConfirm, ...sheetProps }: FailureSheetProps): ReactNode {
+export function FailureSheet({
+  storedFailure,
+  onConfirm,
+  ...sheetProps
+}: FailureSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [failureReason, setFailureReason] = useState<FailureReason | null>(null);
+  const [failureReason, setFailureReason] = useState(storedFailure?.failureReason ?? null);
   return (
     <EventDateSheet
       {...sheetProps}
-      message={t('propagation.failure.message')}
+      message={storedFailure ? undefined : t('propagation.failure.message')}
       dateLabel={t('propagation.failure.date')}
-      confirmLabel={t('propagation.failure.confirm')}
-      isDestructive
+      initialDate={storedFailure?.failedDate}
+      confirmLabel={t(storedFailure ? 'common.save' : 'propagation.failure.confirm')}
+      isDestructive={!storedFailure}
       onConfirm={(failedDate, showError) => onConfirm({ failedDate, failureReason }, showError)}
     >
       <Field label={t('propagation.failure.reason')}>

@@ -26,18 +26,22 @@ describe('markFailed', () => {
     expect(await readPropagation()).toMatchObject({ nextWaterDue: null });
   });
 
-  it('keeps the first failure when the request is repeated', async () => {
+  it('replaces the date and the reason of a recorded failure', async () => {
     const { context, propagationId, readPropagation } = await createPropagationFixture(FAILURE);
 
-    await markFailed(context, { propagationId, failedDate: '2027-03-10', failureReason: null });
+    await markFailed(context, { propagationId, failedDate: '2027-03-10', failureReason: 'pests' });
 
-    expect(await readPropagation()).toMatchObject(FAILURE);
+    expect(await readPropagation()).toMatchObject({
+      failedDate: '2027-03-10',
+      failureReason: 'pests',
+    });
   });
 
-  it('refuses an established propagation', async () => {
-    const { context, propagationId } = await createPropagationFixture({
-      establishedDate: '2027-03-05',
-    });
+  it.each([
+    ['established', { establishedDate: '2027-03-05' }],
+    ['transferred', { transferredDate: '2027-03-05' }],
+  ] as const)('refuses a propagation that is %s', async (_state, fields) => {
+    const { context, propagationId } = await createPropagationFixture(fields);
 
     await expect(markFailed(context, { propagationId, ...FAILURE })).rejects.toMatchObject({
       userMessage: 'This cutting has already finished.',

@@ -1,7 +1,7 @@
 import { createPropagationFixture } from '../../../../test/createPropagationFixture';
+import { requireValue } from '../../../../test/requireValue';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Method, Propagation } from '../../../domain/propagation';
-import type { MethodChange } from '../../../domain/propagationEvents';
 import { waitForDeviceSync } from '../../device-sync/syncDeviceState';
 import { movePropagation, removeMove } from '../methodChanges';
 
@@ -10,7 +10,7 @@ async function createMoveFixture(fields: Partial<Propagation>) {
   const { context, propagationId } = fixture;
   async function recordMove(toMethod: Method, date: CalendarDate, waterIntervalDays?: number) {
     const input = { propagationId, toMethod, date, waterIntervalDays };
-    return (await movePropagation(context, input)) as MethodChange;
+    return requireValue(await movePropagation(context, input));
   }
   return { ...fixture, recordMove };
 }
@@ -63,9 +63,10 @@ describe('movePropagation', () => {
   );
 
   it('records one move for two identical requests', async () => {
-    const { recordMove, readHistory } = await createMoveFixture({ method: 'water' });
+    const { context, propagationId, readHistory } = await createMoveFixture({ method: 'water' });
+    const input = { propagationId, toMethod: 'leca', date: '2027-03-08' } as const;
 
-    await Promise.all([recordMove('leca', '2027-03-08'), recordMove('leca', '2027-03-08')]);
+    await Promise.all([movePropagation(context, input), movePropagation(context, input)]);
 
     expect(await readHistory()).toMatchObject({ methodChanges: [{ toMethod: 'leca' }] });
   });

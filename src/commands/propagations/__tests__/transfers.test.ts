@@ -34,12 +34,15 @@ describe('markTransferred', () => {
     expect(await readPropagation()).toMatchObject({ nextWaterDue: null });
   });
 
-  it('keeps the first transfer when the request is repeated', async () => {
+  it('replaces the date and the note of a recorded transfer', async () => {
     const { context, propagationId, readPropagation } = await createPropagationFixture(TRANSFER);
 
-    await markTransferred(context, { propagationId, date: '2027-03-10', note: '' });
+    await markTransferred(context, { propagationId, date: '2027-03-10', note: 'To Priya' });
 
-    expect(await readPropagation()).toMatchObject(TRANSFER);
+    expect(await readPropagation()).toMatchObject({
+      transferredDate: '2027-03-10',
+      transferNote: 'To Priya',
+    });
   });
 
   it('refuses a note of 201 characters', async () => {

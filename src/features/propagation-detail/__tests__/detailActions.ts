@@ -8,7 +8,6 @@ import {
   pressButton,
   pressByRole,
 } from '../../../../test/userActions';
-import type { Propagation } from '../../../domain/propagation';
 
 /** Launches the app and opens the fixture's propagation, whose nickname is "Pothos". */
 export async function openDetail(context: TestContext) {
@@ -17,8 +16,8 @@ export async function openDetail(context: TestContext) {
 }
 
 /** Opens Detail on 10 March 2027, for a propagation that by default started in water on 1 March. */
-export async function renderDetail(fields: Partial<Propagation> = {}) {
-  const fixture = await createPropagationFixture(fields);
+export async function renderDetail(...parameters: Parameters<typeof createPropagationFixture>) {
+  const fixture = await createPropagationFixture(...parameters);
   await openDetail(fixture.context);
   return fixture;
 }
@@ -35,11 +34,4 @@ export async function chooseOtherDate(date: string) {
 
 export function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
-}
-
-/** The labels of the mounted rows. FlashList recycles rows, so only a first render is in order. */
-export function listTimelineLabels() {
-  return screen
-    .queryAllByTestId('timeline-entry')
-    .map(({ props }): unknown => props['aria-label'] ?? props.accessibilityLabel);
 }

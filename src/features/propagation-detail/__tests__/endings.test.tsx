@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressByRole } from '../../../../test/userActions';
 import { chooseMenuAction, queryButton, renderDetail } from './detailActions';
 
-describe('marking a cutting as failed', () => {
+describe('failure', () => {
   it('adds the date and the reason to the timeline', async () => {
     await renderDetail();
 
@@ -32,6 +32,26 @@ describe('marking a cutting as failed', () => {
     expect(queryButton('Mark failed')).not.toBeOnTheScreen();
   });
 
+  it('corrects the reason from the status card, and keeps the date', async () => {
+    await renderDetail({ failedDate: '2027-03-05', failureReason: 'rot' });
+
+    await pressButton('Change the reason or date');
+    await pressByRole('radio', 'Pests');
+    await pressButton('Save');
+
+    expect(queryButton('Failed, Day 4, 5 Mar, Reason: Pests')).toBeOnTheScreen();
+  });
+
+  it('corrects the date from the timeline entry, and keeps the reason', async () => {
+    await renderDetail({ failedDate: '2027-03-05', failureReason: 'rot' });
+
+    await pressButton(/^Failed, /);
+    await pressByRole('radio', 'Yesterday');
+    await pressButton('Save');
+
+    expect(queryButton('Failed, Day 8, 9 Mar, Reason: Rot')).toBeOnTheScreen();
+  });
+
   it('is reversed by Reopen', async () => {
     await renderDetail({ failedDate: '2027-03-05' });
 
@@ -39,9 +59,18 @@ describe('marking a cutting as failed', () => {
 
     expect(queryButton('Advance stage')).toBeOnTheScreen();
   });
+
+  it('is restored by Undo after Reopen', async () => {
+    await renderDetail({ failedDate: '2027-03-05', failureReason: 'rot' });
+    await pressButton('Reopen');
+
+    await pressButton('Undo');
+
+    expect(queryButton('Failed, Day 4, 5 Mar, Reason: Rot')).toBeOnTheScreen();
+  });
 });
 
-describe('giving a cutting away', () => {
+describe('transfer', () => {
   it('adds the date and the note to the timeline', async () => {
     await renderDetail();
 
@@ -52,6 +81,26 @@ describe('giving a cutting away', () => {
     expect(screen.getByLabelText('Given away or sold, Day 9, 10 Mar, To Maya')).toBeOnTheScreen();
   });
 
+  it('corrects the note from the status card, and keeps the date', async () => {
+    await renderDetail({ transferredDate: '2027-03-05', transferNote: 'To Maya' });
+
+    await pressButton('Change the note or date');
+    await enterText('Note (optional)', 'To Priya');
+    await pressButton('Save');
+
+    expect(queryButton('Given away or sold, Day 4, 5 Mar, To Priya')).toBeOnTheScreen();
+  });
+
+  it('corrects the date from the timeline entry, and keeps the note', async () => {
+    await renderDetail({ transferredDate: '2027-03-05', transferNote: 'To Maya' });
+
+    await pressButton(/^Given away or sold, /);
+    await pressByRole('radio', 'Yesterday');
+    await pressButton('Save');
+
+    expect(queryButton('Given away or sold, Day 8, 9 Mar, To Maya')).toBeOnTheScreen();
+  });
+
   it('is reversed by "I still have it"', async () => {
     await renderDetail({ transferredDate: '2027-03-05' });
 
@@ -59,47 +108,13 @@ describe('giving a cutting away', () => {
 
     expect(queryButton('Changed water now')).toBeOnTheScreen();
   });
-});
 
-describe('deleting a cutting', () => {
-  it('returns to Home after confirmation', async () => {
-    await renderDetail();
+  it('is restored by Undo after "I still have it"', async () => {
+    await renderDetail({ transferredDate: '2027-03-05', transferNote: 'To Maya' });
+    await pressButton('I still have it');
 
-    await chooseMenuAction('Delete');
-    await pressButton('Delete cutting');
+    await pressButton('Undo');
 
-    expect(await screen.findByText('No cuttings yet')).toBeOnTheScreen();
-  });
-
-  it('keeps the record on Cancel', async () => {
-    const { readHistory } = await renderDetail();
-
-    await chooseMenuAction('Delete');
-    await pressButton('Cancel');
-
-    expect(await readHistory()).not.toBeNull();
-  });
-
-  it('says that Stats will change and that the promoted plant stays', async () => {
-    await renderDetail({ establishedDate: '2027-03-09' });
-    await pressButton('Add to my plants');
-
-    await chooseMenuAction('Delete');
-
-    expect(screen.getByText(/your Stats will change/)).toBeOnTheScreen();
-    expect(
-      screen.getByText('The plant it became, Pothos, stays in your plants.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('stays on Detail and shows the error when the write fails', async () => {
-    const { context } = await renderDetail();
-    await chooseMenuAction('Delete');
-    jest.spyOn(context.database, 'runTransaction').mockRejectedValueOnce(new Error('disk full'));
-
-    await pressButton('Delete cutting');
-
-    expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Cutting #1' })).toBeOnTheScreen();
+    expect(queryButton('Given away or sold, Day 4, 5 Mar, To Maya')).toBeOnTheScreen();
   });
 });

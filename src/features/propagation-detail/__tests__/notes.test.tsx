@@ -12,6 +12,11 @@ async function addNote(text: string) {
   await pressButton('Save note');
 }
 
+async function deleteNote() {
+  await pressButton(/^Note, /);
+  await pressButton('Delete note');
+}
+
 describe('dated notes', () => {
   it('adds a note to the timeline', async () => {
     await renderDetail();
@@ -42,12 +47,19 @@ describe('dated notes', () => {
     expect(queryButton(/^Note, /)).toHaveAccessibleName('Note, Day 8, 9 Mar, New leaf');
   });
 
-  it('deletes a note, and restores it on Undo', async () => {
+  it('deletes a note', async () => {
     await renderDetail();
     await addNote('Trimmed rot');
-    await pressButton(/^Note, /);
-    await pressButton('Delete note');
+
+    await deleteNote();
+
     expect(screen.queryByText('Trimmed rot')).not.toBeOnTheScreen();
+  });
+
+  it('restores a deleted note on Undo', async () => {
+    await renderDetail();
+    await addNote('Trimmed rot');
+    await deleteNote();
 
     await pressButton('Undo');
 

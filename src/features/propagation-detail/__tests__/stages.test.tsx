@@ -91,7 +91,7 @@ describe('Root Reveal', () => {
 });
 
 describe('undoing a stage', () => {
-  it('works from the snackbar', async () => {
+  it('restores the previous stage from the snackbar', async () => {
     await renderDetail();
     await advanceToStage('Rooting');
 
@@ -100,7 +100,7 @@ describe('undoing a stage', () => {
     expect(screen.getByLabelText(/^Current stage: Cutting/)).toBeOnTheScreen();
   });
 
-  it('works from the menu after a restart', async () => {
+  it('restores the previous stage from the menu after a restart', async () => {
     const { context } = await renderDetail();
     await advanceToStage('Rooting');
     await restartApp(context);
@@ -112,11 +112,7 @@ describe('undoing a stage', () => {
   });
 
   it('is withdrawn at midnight while the app is open', async () => {
-    const { context } = await createPropagationFixture(
-      { rootDate: '2027-03-10' },
-      { now: '2027-03-10T23:59:50Z' },
-    );
-    await openDetail(context);
+    await renderDetail({ rootDate: '2027-03-10' }, { now: '2027-03-10T23:59:50Z' });
     await pressButton('More actions');
     expect(queryButton('Undo Rooting')).toBeOnTheScreen();
 

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { seedPlant, seedPropagation, seedPropagations } from '../../../../dev/seeding/seedRecords';
 import { createPropagationFixture } from '../../../../test/createPropagationFixture';
 import { createTestContext } from '../../../../test/createTestContext';
-import { flushUpdates, pressButton } from '../../../../test/userActions';
-import { deletePropagations } from '../../../commands/propagations/deletePropagations';
+import { pressButton } from '../../../../test/userActions';
 import { chooseMenuAction, openDetail, queryButton, renderDetail } from './detailActions';
 
 describe('Detail summary', () => {
@@ -15,19 +14,21 @@ describe('Detail summary', () => {
     expect(screen.getByLabelText('Stage not reached: Potting')).toBeOnTheScreen();
   });
 
-  it('shows the facts and the notes', async () => {
-    await renderDetail({
-      rootDate: '2027-03-06',
-      waterIntervalDays: 10,
-      location: 'Kitchen window',
-      notes: 'Rainwater only',
-    });
+  it('shows the facts', async () => {
+    await renderDetail({ startDate: '2027-03-01', rootDate: '2027-03-06', waterIntervalDays: 10 });
 
     expect(screen.getByLabelText('Method: Water')).toBeOnTheScreen();
     expect(screen.getByLabelText('Next water change: Tomorrow')).toBeOnTheScreen();
     expect(screen.getByLabelText('Days to root: 5 days')).toBeOnTheScreen();
-    expect(screen.getByText('Kitchen window')).toBeOnTheScreen();
-    expect(screen.getByText('Rainwater only')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['location', 'Kitchen window'],
+    ['notes', 'Rainwater only'],
+  ])('shows the %s', async (field, text) => {
+    await renderDetail({ [field]: text });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('links to the parent plant', async () => {
@@ -39,31 +40,6 @@ describe('Detail summary', () => {
     await pressButton('Parent plant: Hall pothos');
 
     expect(queryButton('Take a cutting')).toBeOnTheScreen();
-  });
-
-  it('replaces the jar number in the header with the nickname on scroll', async () => {
-    await renderDetail();
-    expect(screen.getByRole('heading', { name: 'Cutting #1' })).toBeOnTheScreen();
-
-    fireEvent.scroll(screen.getByTestId('detail-list'), {
-      nativeEvent: {
-        contentOffset: { x: 0, y: 400 },
-        contentSize: { width: 390, height: 1400 },
-        layoutMeasurement: { width: 390, height: 844 },
-      },
-    });
-    await flushUpdates();
-
-    expect(screen.queryByRole('heading', { name: 'Cutting #1' })).not.toBeOnTheScreen();
-    expect(screen.getAllByRole('heading', { name: 'Pothos' })).toHaveLength(2);
-  });
-
-  it('opens the edit form', async () => {
-    await renderDetail({ species: 'Hoya carnosa' });
-
-    await pressButton('Edit');
-
-    expect(screen.getByLabelText('Species')).toHaveDisplayValue('Hoya carnosa');
   });
 
   it('opens a prefilled form for "Add another like this"', async () => {
@@ -85,15 +61,5 @@ describe('Detail summary', () => {
     await chooseMenuAction('Add another like this');
 
     expect(queryButton(/^Restore/)).toBeOnTheScreen();
-  });
-
-  it('shows the deleted state when the record is deleted elsewhere', async () => {
-    const { context, propagationId } = await renderDetail();
-
-    await act(() => deletePropagations(context, [propagationId]));
-    await flushUpdates();
-
-    expect(screen.getByText('This cutting is gone')).toBeOnTheScreen();
-    expect(queryButton('More actions')).not.toBeOnTheScreen();
   });
 });

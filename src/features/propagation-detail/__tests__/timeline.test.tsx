@@ -3,7 +3,7 @@ import { seedPhoto } from '../../../../dev/seeding/seedRecords';
 import { createPropagationFixture } from '../../../../test/createPropagationFixture';
 import { pressButton, pressTab } from '../../../../test/userActions';
 import type { Photo } from '../../../domain/photo';
-import { listTimelineLabels, openDetail, queryButton, renderDetail } from './detailActions';
+import { openDetail, queryButton, renderDetail } from './detailActions';
 
 async function renderWithPhotos(photos: Partial<Photo>[]) {
   const { context, propagationId } = await createPropagationFixture({
@@ -15,6 +15,13 @@ async function renderWithPhotos(photos: Partial<Photo>[]) {
     await seedPhoto(context, { ...photo, propagationId });
   }
   await openDetail(context);
+}
+
+/** The labels of the mounted rows. FlashList recycles rows, so only a first render is in order. */
+function listTimelineLabels() {
+  return screen
+    .queryAllByTestId('timeline-entry')
+    .map(({ props }): unknown => props['aria-label'] ?? props.accessibilityLabel);
 }
 
 describe('timeline', () => {
@@ -49,7 +56,7 @@ describe('timeline', () => {
     ['Water', 'water', 'No water changes yet'],
     ['Water', 'soil', 'No water changes'],
   ] as const)(
-    'explains an empty %s segment for a cutting in %s',
+    'explains an empty %s segment for method %s',
     async (segment, method, expectedTitle) => {
       await renderDetail({ method });
 

@@ -1,12 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, pressButton, pressByRole } from '../../../../test/userActions';
+import { advanceTime, flushUpdates, pressButton } from '../../../../test/userActions';
 import { chooseMenuAction, chooseOtherDate, queryButton, renderDetail } from './detailActions';
-
-async function moveToMedium(methodName: string) {
-  await chooseMenuAction('Move to another medium');
-  await pressByRole('radio', methodName);
-  await pressButton(`Move to ${methodName}`);
-}
 
 describe('water changes', () => {
   it('restores the due date on Undo', async () => {
@@ -36,6 +30,14 @@ describe('water changes', () => {
     expect(queryButton('Changed water now')).not.toBeOnTheScreen();
   });
 
+  it('shows the button again at midnight while the app is open', async () => {
+    await renderDetail({ lastWaterChange: '2027-03-10' }, { now: '2027-03-10T23:59:50Z' });
+
+    await advanceTime(10_000);
+
+    expect(queryButton('Changed water now')).toBeOnTheScreen();
+  });
+
   it('has no button without a water schedule', async () => {
     await renderDetail({ method: 'soil' });
 
@@ -50,6 +52,14 @@ describe('water changes', () => {
     await pressButton('Save water change');
 
     expect(screen.getByLabelText('Next water change: Sat 13 Mar')).toBeOnTheScreen();
+  });
+
+  it('offers no earlier change on the start date', async () => {
+    await renderDetail({ startDate: '2027-03-10' });
+
+    await pressButton('More actions');
+
+    expect(queryButton('Log an earlier water change')).not.toBeOnTheScreen();
   });
 
   it('schedules from the start after the only log is deleted', async () => {
@@ -73,55 +83,5 @@ describe('water changes', () => {
     await pressButton('Undo');
 
     expect(queryButton('Water changed, Day 5, 6 Mar')).toBeOnTheScreen();
-  });
-});
-
-describe('moving to another medium', () => {
-  it('changes the method and adds a timeline entry', async () => {
-    await renderDetail({ method: 'water' });
-
-    await moveToMedium('LECA');
-
-    expect(screen.getByLabelText('Method: LECA')).toBeOnTheScreen();
-    expect(queryButton('Moved from Water to LECA, Day 9, 10 Mar')).toBeOnTheScreen();
-  });
-
-  it('asks for a medium when none is chosen', async () => {
-    await renderDetail();
-
-    await chooseMenuAction('Move to another medium');
-    await pressButton('Move');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose the medium you moved it to.');
-  });
-
-  it('schedules a move into water with the chosen interval', async () => {
-    await renderDetail({ method: 'soil' });
-
-    await chooseMenuAction('Move to another medium');
-    await pressByRole('radio', 'Water');
-    await pressButton(/^Decrease/);
-    await pressButton('Move to Water');
-
-    expect(screen.getByText('In 6 days')).toBeOnTheScreen();
-  });
-
-  it('restores the previous interval on Undo', async () => {
-    const { readPropagation } = await renderDetail({ waterIntervalDays: 3 });
-    await moveToMedium('LECA');
-
-    await pressButton('Undo');
-
-    expect(await readPropagation()).toMatchObject({ method: 'water', waterIntervalDays: 3 });
-  });
-
-  it('removes the latest move from the timeline', async () => {
-    await renderDetail({ method: 'perlite' });
-    await moveToMedium('Soil');
-
-    await pressButton(/^Moved from Perlite to Soil/);
-    await pressButton('Remove');
-
-    expect(screen.getByLabelText('Method: Perlite')).toBeOnTheScreen();
   });
 });

@@ -29,9 +29,9 @@ export function PropagationDetailScreen({
   const query = usePropagationDetail(propagationId, { enabled: !deletion.isPending });
 
   function deletePropagation(): void {
-    setOverlay(null);
     deletion.run([propagationId], {
       onSuccess: () => {
+        setOverlay(null);
         if (navigation.isFocused()) {
           navigation.goBack();
         }
@@ -64,6 +64,7 @@ export function PropagationDetailScreen({
         <ActiveOverlay
           overlay={overlay}
           detail={query.data}
+          isDeleting={deletion.isPending}
           onOpenOverlay={setOverlay}
           onDelete={deletePropagation}
           onClose={() => setOverlay(null)}

@@ -17,6 +17,7 @@ import { WaterLogMenu } from './WaterLogMenu';
 interface ActiveOverlayProps {
   overlay: DetailOverlay;
   detail: PropagationDetail;
+  isDeleting: boolean;
   onOpenOverlay: OpenOverlay;
   onDelete: () => void;
   onClose: () => void;
@@ -25,6 +26,7 @@ interface ActiveOverlayProps {
 export function ActiveOverlay({
   overlay,
   detail,
+  isDeleting,
   onOpenOverlay,
   onDelete,
   onClose,
@@ -44,7 +46,7 @@ export function ActiveOverlay({
     case 'move':
       return <MoveSheet {...overlayProps} />;
     case 'moveRemoval':
-      return <MoveRemovalDialog methodChange={overlay.methodChange} onClose={onClose} />;
+      return <MoveRemovalDialog {...overlayProps} methodChange={overlay.methodChange} />;
     case 'note':
       return <NoteSheet {...overlayProps} note={overlay.note} />;
     case 'noteMenu':
@@ -54,6 +56,13 @@ export function ActiveOverlay({
     case 'transfer':
       return <TransferSheet {...overlayProps} />;
     case 'deletion':
-      return <DeletionDialog detail={detail} onConfirm={onDelete} onCancel={onClose} />;
+      return (
+        <DeletionDialog
+          detail={detail}
+          isBusy={isDeleting}
+          onConfirm={onDelete}
+          onCancel={onClose}
+        />
+      );
   }
 }

@@ -5,8 +5,8 @@ import { undoStage } from '../../../../commands/propagations/undoStage';
 import type { Stage } from '../../../../domain/propagation';
 import { getNextStage } from '../../../../domain/stages';
 import { useCommand } from '../../../../shared/hooks/useCommand';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { EventDateSheet } from '../../../../shared/propagations/EventDateSheet';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 import type { OverlayProps } from './OverlayProps';
 
 export function AdvanceStageSheet({ propagation, onClose }: OverlayProps): ReactNode {

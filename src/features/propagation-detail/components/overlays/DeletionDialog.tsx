@@ -6,16 +6,17 @@ import type { PropagationDetail } from '../../hooks/usePropagationDetail';
 
 interface DeletionDialogProps {
   detail: PropagationDetail;
+  isBusy: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function DeletionDialog({ detail, ...callbacks }: DeletionDialogProps): ReactNode {
+export function DeletionDialog({ detail, ...dialogProps }: DeletionDialogProps): ReactNode {
   const { t } = useTranslation();
   const { propagation, promotedPlant } = detail;
   return (
     <ConfirmDialog
-      {...callbacks}
+      {...dialogProps}
       title={t('detail.deletion.title', { nickname: propagation.nickname })}
       message={t('detail.deletion.message')}
       confirmLabel={t('detail.deletion.confirm')}

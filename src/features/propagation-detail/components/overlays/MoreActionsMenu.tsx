@@ -5,6 +5,7 @@ import { isFinished } from '../../../../domain/propagation';
 import type { StageEvent } from '../../../../domain/propagationEvents';
 import { hasWaterSchedule } from '../../../../domain/waterSchedule';
 import { useCommand } from '../../../../shared/hooks/useCommand';
+import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
 import { useOpenAddPropagation } from '../../../../shared/hooks/useOpenAddPropagation';
 import { useSnackbar } from '../../../../shared/hooks/useSnackbar';
 import type { ListRowProps } from '../../../../shared/ui/ListRow';
@@ -24,11 +25,12 @@ export function MoreActionsMenu({
   onClose,
 }: MoreActionsMenuProps): ReactNode {
   const { t } = useTranslation();
+  const today = useCurrentDate();
   const showSnackbar = useSnackbar();
   const openAddPropagation = useOpenAddPropagation();
   const stageUndo = useCommand(undoStage);
   const { propagation, undoableEvent, promotedPlant } = detail;
-  const isGrowing = !isFinished(propagation);
+  const canBackdateWater = hasWaterSchedule(propagation) && propagation.startDate < today;
   const canTransfer = propagation.outcome !== 'failed' && propagation.transferredDate === null;
 
   function requestStageUndo({ fromStage, toStage }: StageEvent): void {
@@ -61,12 +63,12 @@ export function MoreActionsMenu({
       label: t('detail.menu.addNote'),
       onPress: () => onOpenOverlay({ kind: 'note' }),
     },
-    hasWaterSchedule(propagation) && {
+    canBackdateWater && {
       icon: 'water-plus-outline',
       label: t('detail.menu.pastWaterChange'),
       onPress: () => onOpenOverlay({ kind: 'pastWaterChange' }),
     },
-    isGrowing && {
+    !isFinished(propagation) && {
       icon: 'swap-horizontal',
       label: t('detail.menu.move'),
       onPress: () => onOpenOverlay({ kind: 'move' }),
@@ -81,7 +83,7 @@ export function MoreActionsMenu({
       label: t('propagation.transferred'),
       onPress: () => onOpenOverlay({ kind: 'transfer' }),
     },
-    isGrowing && {
+    !isFinished(propagation) && {
       icon: 'leaf-off',
       label: t('detail.menu.markFailed'),
       onPress: () => onOpenOverlay({ kind: 'failure' }),

@@ -2,17 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeMove } from '../../../../commands/propagations/methodChanges';
 import type { MethodChange } from '../../../../domain/propagationEvents';
-import { WATER_INTERVAL_DAYS } from '../../../../domain/waterSchedule';
+import { hasWaterSchedule, WATER_INTERVAL_DAYS } from '../../../../domain/waterSchedule';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { WaterIntervalField } from '../../../../shared/propagations/WaterIntervalField';
 import { ConfirmDialog } from '../../../../shared/ui/overlays/ConfirmDialog';
+import type { OverlayProps } from './OverlayProps';
 
-interface MoveRemovalDialogProps {
+interface MoveRemovalDialogProps extends OverlayProps {
   methodChange: MethodChange;
-  onClose: () => void;
 }
 
-export function MoveRemovalDialog({ methodChange, onClose }: MoveRemovalDialogProps): ReactNode {
+export function MoveRemovalDialog({
+  propagation,
+  methodChange,
+  onClose,
+}: MoveRemovalDialogProps): ReactNode {
   const { t } = useTranslation();
   const removal = useCommand(removeMove);
   const [waterIntervalDays, setWaterIntervalDays] = useState<number>(WATER_INTERVAL_DAYS.default);
@@ -27,7 +31,7 @@ export function MoveRemovalDialog({ methodChange, onClose }: MoveRemovalDialogPr
       onConfirm={() => removal.run({ methodChange, waterIntervalDays }, { onSuccess: onClose })}
       onCancel={onClose}
     >
-      {fromMethod === 'water' && (
+      {hasWaterSchedule({ ...propagation, method: fromMethod, waterIntervalDays }) && (
         <WaterIntervalField value={waterIntervalDays} onChange={setWaterIntervalDays} />
       )}
     </ConfirmDialog>

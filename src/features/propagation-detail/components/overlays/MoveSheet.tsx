@@ -4,12 +4,12 @@ import { movePropagation, removeMove } from '../../../../commands/propagations/m
 import type { CalendarDate } from '../../../../domain/calendarDate';
 import type { Method } from '../../../../domain/propagation';
 import type { MethodChange } from '../../../../domain/propagationEvents';
-import { WATER_INTERVAL_DAYS } from '../../../../domain/waterSchedule';
+import { hasWaterSchedule, WATER_INTERVAL_DAYS } from '../../../../domain/waterSchedule';
 import { useCommand } from '../../../../shared/hooks/useCommand';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { EventDateSheet, type ShowError } from '../../../../shared/propagations/EventDateSheet';
 import { MethodPicker } from '../../../../shared/propagations/MethodPicker';
 import { WaterIntervalField } from '../../../../shared/propagations/WaterIntervalField';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 import type { OverlayProps } from './OverlayProps';
 
 export function MoveSheet({ propagation, onClose }: OverlayProps): ReactNode {
@@ -61,7 +61,7 @@ export function MoveSheet({ propagation, onClose }: OverlayProps): ReactNode {
         error={isSubmitted && !toMethod ? t('detail.move.methodRequired') : undefined}
         onChange={setToMethod}
       />
-      {toMethod === 'water' && (
+      {toMethod && hasWaterSchedule({ ...propagation, method: toMethod, waterIntervalDays }) && (
         <WaterIntervalField value={waterIntervalDays} onChange={setWaterIntervalDays} />
       )}
     </EventDateSheet>

@@ -4,9 +4,9 @@ import { deleteDatedNote, saveDatedNote } from '../../../../commands/propagation
 import type { DatedNote } from '../../../../domain/propagationEvents';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { MenuSheet } from '../../../../shared/ui/overlays/MenuSheet';
 import type { OpenOverlay } from '../../DetailOverlay';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 
 interface NoteMenuProps {
   note: DatedNote;

@@ -6,8 +6,8 @@ import { addCalendarDays } from '../../../../domain/calendarDate';
 import type { WaterLog } from '../../../../domain/propagationEvents';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { EventDateSheet } from '../../../../shared/propagations/EventDateSheet';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 import type { OverlayProps } from './OverlayProps';
 
 export function PastWaterChangeSheet({ propagation, onClose }: OverlayProps): ReactNode {

@@ -5,8 +5,8 @@ import { deleteWaterLogs } from '../../../../commands/propagations/waterChanges'
 import type { WaterLog } from '../../../../domain/propagationEvents';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { MenuSheet } from '../../../../shared/ui/overlays/MenuSheet';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 
 interface WaterLogMenuProps {
   waterLog: WaterLog;

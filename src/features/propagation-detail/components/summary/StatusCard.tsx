@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
 import type { IconName } from '../../../../shared/ui/Icon';
+import { IconButton } from '../../../../shared/ui/IconButton';
 import { IconCircle } from '../../../../shared/ui/IconCircle';
 
 interface StatusCardProps {
@@ -11,6 +12,7 @@ interface StatusCardProps {
   title: string;
   message: string;
   isMuted?: boolean;
+  editAction?: { label: string; onPress: () => void };
   /** A button. */
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function StatusCard({
   title,
   message,
   isMuted = false,
+  editAction,
   children,
 }: StatusCardProps): ReactNode {
   return (
@@ -32,6 +35,7 @@ export function StatusCard({
             {message}
           </AppText>
         </View>
+        {editAction && <IconButton icon="pencil-outline" {...editAction} />}
       </View>
       {children}
     </Card>

@@ -8,10 +8,12 @@ import { Card } from '../../../../shared/ui/Card';
 import type { OpenOverlay } from '../../DetailOverlay';
 import type { PropagationDetail } from '../../hooks/usePropagationDetail';
 import { Facts } from './Facts';
+import { FailureCard } from './FailureCard';
 import { Hero } from './Hero';
 import { MainActions } from './MainActions';
+import { OfferCards } from './OfferCards';
 import { StageStepper } from './StageStepper';
-import { StatusCards } from './StatusCards';
+import { TransferCard } from './TransferCard';
 
 interface SummaryProps {
   detail: PropagationDetail;
@@ -23,6 +25,7 @@ interface SummaryProps {
 export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): ReactNode {
   const { t } = useTranslation();
   const { propagation, photos } = detail;
+  const { failedDate, transferredDate } = propagation;
   return (
     <View style={styles.summary}>
       <View>
@@ -32,7 +35,21 @@ export function Summary({ detail, onOpenOverlay, onAddPhoto }: SummaryProps): Re
           <Facts detail={detail} />
         </Card>
       </View>
-      <StatusCards detail={detail} />
+      {failedDate && (
+        <FailureCard
+          propagation={propagation}
+          failedDate={failedDate}
+          onEdit={() => onOpenOverlay({ kind: 'failure' })}
+        />
+      )}
+      {transferredDate && (
+        <TransferCard
+          propagation={propagation}
+          transferredDate={transferredDate}
+          onEdit={() => onOpenOverlay({ kind: 'transfer' })}
+        />
+      )}
+      <OfferCards detail={detail} />
       <MainActions
         propagation={propagation}
         onOpenOverlay={onOpenOverlay}

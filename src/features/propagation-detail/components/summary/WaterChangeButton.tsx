@@ -6,12 +6,12 @@ import type { Propagation } from '../../../../domain/propagation';
 import type { WaterLog } from '../../../../domain/propagationEvents';
 import { useCommand } from '../../../../shared/hooks/useCommand';
 import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
+import { useUndoSnackbar } from '../../../../shared/hooks/useUndoSnackbar';
 import { createThemedStyles } from '../../../../shared/theme/theme';
 import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Button } from '../../../../shared/ui/Button';
 import { Icon } from '../../../../shared/ui/Icon';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 
 export function WaterChangeButton({ propagation }: { propagation: Propagation }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function WaterChangeButton({ propagation }: { propagation: Propagation })
     return (
       <View style={styles.confirmation}>
         <Icon name="check-circle" size={20} color="accent" />
-        <AppText variant="strong" color="accent">
+        <AppText variant="strong" color="accent" isCentered style={styles.label}>
           {t('detail.water.changedToday')}
         </AppText>
       </View>
@@ -53,8 +53,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: 50,
+    paddingHorizontal: SPACING.lg,
     borderWidth: 2,
     borderColor: colors.fill,
     borderRadius: RADIUS.control,
   },
+  label: { flexShrink: 1 },
 }));

@@ -52,8 +52,14 @@ export function describeEvent(event: TimelineEvent): EventDescription {
         icon: 'leaf-off',
         title: t('propagation.failed'),
         text: describeFailureReason(event.reason),
+        overlay: { kind: 'failure' },
       };
     case 'transfer':
-      return { icon: 'gift-outline', title: t('propagation.transferred'), text: event.text };
+      return {
+        icon: 'gift-outline',
+        title: t('propagation.transferred'),
+        text: event.text,
+        overlay: { kind: 'transfer' },
+      };
   }
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { AppContext } from '../../../commands/AppContext';
-import { useCommand } from '../../../shared/hooks/useCommand';
-import { useSnackbar } from '../../../shared/hooks/useSnackbar';
+import type { AppContext } from '../../commands/AppContext';
+import { useCommand } from './useCommand';
+import { useSnackbar } from './useSnackbar';
 
 /** Returns a function that shows `message` with an Undo button, which runs `undoCommand`. */
 export function useUndoSnackbar<Input>(
