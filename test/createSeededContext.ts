@@ -1,4 +1,5 @@
 import { seedPhoto, seedPlant, seedPropagations } from '../dev/seeding/seedRecords';
+import { insertDatedNotes } from '../src/database/datedNoteRepository';
 import { insertRows } from '../src/database/rowStatements';
 import { updateSettings } from '../src/database/settingsRepository';
 import { createTestContext } from './createTestContext';
@@ -34,11 +35,11 @@ export async function createSeededContext() {
   await seedPhoto(context, { id: 'established-photo', propagationId: 'established' });
   await seedPhoto(context, { id: 'child-photo', plantId: 'child' });
   await context.database.runTransaction(async (transaction) => {
-    const event = { propagationId: 'moved', date: '2027-03-04', at };
+    const event = { propagationId: 'moved', date: '2027-03-04', at } as const;
     await insertRows(transaction, 'methodChanges', [
       { id: 'move', ...event, fromMethod: 'water', toMethod: 'leca' },
     ]);
-    await insertRows(transaction, 'datedNotes', [{ id: 'note', ...event, text: 'Trimmed rot' }]);
+    await insertDatedNotes(transaction, [{ id: 'note', ...event, text: 'Trimmed rot' }]);
     await updateSettings(transaction, {
       reminderHour: 18,
       reminderMinute: 30,

@@ -6,6 +6,7 @@ import {
   RECORD_TABLES,
   type RecordTable,
 } from '../domain/collection';
+import { DATED_NOTE_COLUMNS, insertDatedNotes } from './datedNoteRepository';
 import { readLastJarNumber } from './jarNumberRepository';
 import { insertPlants, PLANT_COLUMNS } from './plantRepository';
 import {
@@ -25,6 +26,7 @@ const PAGE_ROW_COUNT = 2000;
 const SELECTED_COLUMNS: Partial<Record<RecordTable, string>> = {
   plants: PLANT_COLUMNS,
   propagations: PROPAGATION_COLUMNS,
+  datedNotes: DATED_NOTE_COLUMNS,
 };
 
 /** In insertion order, which breaks ties between photos with the same capture time. */
@@ -70,6 +72,7 @@ export async function insertCollectionRows(
   {
     plants,
     propagations,
+    datedNotes,
     ...otherRecords
   }: Omit<CollectionRecords, 'propagations'> & { propagations: SearchablePropagation[] },
 ): Promise<void> {
@@ -77,6 +80,7 @@ export async function insertCollectionRows(
   await transaction.executeStatement('PRAGMA defer_foreign_keys = ON');
   await insertPlants(transaction, plants);
   await insertPropagations(transaction, propagations);
+  await insertDatedNotes(transaction, datedNotes);
   for (const [table, rows] of Object.entries<object[]>(otherRecords)) {
     await insertRows(transaction, table, rows);
   }

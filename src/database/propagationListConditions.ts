@@ -7,6 +7,8 @@ import { createPlaceholders } from './rowStatements';
 /** Keeps a pasted paragraph within the parameter limit of a statement. */
 const MAX_SEARCH_TERM_COUNT = 20;
 const JAR_NUMBER_PATTERN = /^#\d+$/;
+const CONTAINS_TERM_SQL = `(instr(searchText, ?) > 0 OR id IN (
+  SELECT propagationId FROM datedNotes WHERE instr(datedNotes.searchText, ?) > 0))`;
 
 interface SqlCondition {
   sql: string;
@@ -46,7 +48,7 @@ function buildFilterConditions(column: string, values: readonly string[]): SqlCo
   return values.length === 0 ? [] : [{ sql, parameters: values }];
 }
 
-/** Every term must occur in the text. `instr`, unlike LIKE, has no wildcard characters. */
+/** Every term must occur in the propagation or its dated notes. `instr`, unlike LIKE, has no wildcard characters. */
 function buildSearchConditions(searchQuery: string): SqlCondition[] {
   return normalizeText(trimText(searchQuery))
     .split(' ', MAX_SEARCH_TERM_COUNT)
@@ -55,7 +57,7 @@ function buildSearchConditions(searchQuery: string): SqlCondition[] {
       // The trailing space keeps "#4" from matching "#42".
       JAR_NUMBER_PATTERN.test(term)
         ? { sql: `instr(searchText || ' ', ?) > 0`, parameters: [`${term} `] }
-        : { sql: 'instr(searchText, ?) > 0', parameters: [term] },
+        : { sql: CONTAINS_TERM_SQL, parameters: [term, term] },
     );
 }
 

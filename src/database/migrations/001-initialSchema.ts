@@ -115,7 +115,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     propagationId TEXT NOT NULL REFERENCES propagations (id) ON DELETE CASCADE,
     text TEXT NOT NULL CHECK (length(text) BETWEEN 1 AND 2000),
     date TEXT NOT NULL CHECK (date GLOB ${DATE_PATTERN}),
-    at TEXT NOT NULL
+    at TEXT NOT NULL,
+    searchText TEXT NOT NULL
   )`,
   `CREATE INDEX datedNotesByPropagation ON datedNotes (propagationId, date)`,
 
