@@ -1,7 +1,12 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Propagation } from '../domain/propagation';
 import { PROPAGATION_COLUMNS, type SearchablePropagation } from './propagationRepository';
-import { createPlaceholders, MAX_PARAMETER_COUNT, splitIntoChunks } from './rowStatements';
+import {
+  createPlaceholders,
+  MAX_PARAMETER_COUNT,
+  selectRowsInChunks,
+  splitIntoChunks,
+} from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
 // Each statement is a round trip to native code, so these handle as many rows in one statement as
@@ -10,17 +15,16 @@ import type { SqlExecutor } from './SqlExecutor';
 /** Columns on which `listRank` and `finishedDate` do not depend, given an unchanged schedule. */
 type BulkColumn = 'lastWaterChange' | 'nextWaterDue' | 'location' | 'searchText' | 'updatedAt';
 
-async function selectByIds<Row>(
+function selectByIds<Row>(
   executor: SqlExecutor,
   columns: string,
   ids: readonly string[],
 ): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (const chunk of splitIntoChunks(ids, MAX_PARAMETER_COUNT)) {
-    const sql = `SELECT ${columns} FROM propagations WHERE id IN (${createPlaceholders(chunk.length)})`;
-    rows.push(...(await executor.selectRows<Row>(sql, chunk)));
-  }
-  return rows;
+  return selectRowsInChunks(
+    executor,
+    ids,
+    (placeholders) => `SELECT ${columns} FROM propagations WHERE id IN (${placeholders})`,
+  );
 }
 
 /** An id without a row is left out. */

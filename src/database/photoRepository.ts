@@ -1,5 +1,5 @@
 import type { Photo } from '../domain/photo';
-import { insertRows, updateRow } from './rowStatements';
+import { insertRows, selectRowsInChunks, updateRow } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
 export function findPhoto(executor: SqlExecutor, id: string): Promise<Photo | null> {
@@ -16,6 +16,18 @@ export function listPropagationPhotos(
      ORDER BY takenDate DESC, takenAt DESC, rowid DESC`,
     [propagationId],
   );
+}
+
+export async function listPropagationPhotoUris(
+  executor: SqlExecutor,
+  propagationIds: readonly string[],
+): Promise<string[]> {
+  const photos = await selectRowsInChunks<Pick<Photo, 'localUri'>>(
+    executor,
+    propagationIds,
+    (placeholders) => `SELECT localUri FROM photos WHERE propagationId IN (${placeholders})`,
+  );
+  return photos.map((photo) => photo.localUri);
 }
 
 export function countPropagationPhotos(

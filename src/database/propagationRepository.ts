@@ -1,6 +1,6 @@
 import { getFinishedDate, isFinished, type Propagation } from '../domain/propagation';
 import { normalizeText } from '../domain/text';
-import { insertRows, updateRow } from './rowStatements';
+import { deleteRows, insertRows, updateRow } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
 /** The columns that make up a `Propagation`, without the derived ones. */
@@ -73,7 +73,10 @@ export function updatePropagation(
   return updateRow(executor, 'propagations', buildRow(propagation));
 }
 
-/** Its events and photo rows go with it. */
-export function deletePropagationRow(executor: SqlExecutor, id: string): Promise<void> {
-  return executor.executeStatement('DELETE FROM propagations WHERE id = ?', [id]);
+/** Their events and photo rows go with them. */
+export function deletePropagationRows(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  return deleteRows(executor, 'propagations', ids);
 }

@@ -18,6 +18,19 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   );
 }
 
+/** Runs a query with an IN list of any length. `buildSql` receives the list's placeholders. */
+export async function selectRowsInChunks<Row>(
+  executor: SqlExecutor,
+  values: readonly string[],
+  buildSql: (placeholders: string) => string,
+): Promise<Row[]> {
+  const results: Row[][] = [];
+  for (const chunk of splitIntoChunks(values, MAX_PARAMETER_COUNT)) {
+    results.push(await executor.selectRows<Row>(buildSql(createPlaceholders(chunk.length)), chunk));
+  }
+  return results.flat();
+}
+
 /** Inserts rows that have the same keys, in as few statements as the parameter limit allows. */
 export async function insertRows<Row extends SqlRow<Row>>(
   executor: SqlExecutor,
@@ -48,6 +61,19 @@ export async function updateRow<Row extends SqlRow<Row> & { id: string }>(
     ...Object.values<SqlValue>(columns),
     id,
   ]);
+}
+
+export async function deleteRows(
+  executor: SqlExecutor,
+  table: string,
+  ids: readonly string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(ids, MAX_PARAMETER_COUNT)) {
+    await executor.executeStatement(
+      `DELETE FROM ${table} WHERE id IN (${createPlaceholders(chunk.length)})`,
+      chunk,
+    );
+  }
 }
 
 /** Writes the only row of a single-row table. */

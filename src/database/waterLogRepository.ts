@@ -1,11 +1,6 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { WaterLog } from '../domain/propagationEvents';
-import {
-  createPlaceholders,
-  insertRows,
-  MAX_PARAMETER_COUNT,
-  splitIntoChunks,
-} from './rowStatements';
+import { deleteRows, insertRows } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
 
 export function findWaterLogOnDate(
@@ -23,14 +18,6 @@ export function insertWaterLogs(executor: SqlExecutor, logs: readonly WaterLog[]
   return insertRows(executor, 'waterLogs', logs);
 }
 
-export async function deleteWaterLogRows(
-  executor: SqlExecutor,
-  ids: readonly string[],
-): Promise<void> {
-  for (const chunk of splitIntoChunks(ids, MAX_PARAMETER_COUNT)) {
-    await executor.executeStatement(
-      `DELETE FROM waterLogs WHERE id IN (${createPlaceholders(chunk.length)})`,
-      chunk,
-    );
-  }
+export function deleteWaterLogRows(executor: SqlExecutor, ids: readonly string[]): Promise<void> {
+  return deleteRows(executor, 'waterLogs', ids);
 }

@@ -1,5 +1,5 @@
-import { listPropagationPhotos } from '../../database/photoRepository';
-import { deletePropagationRow } from '../../database/propagationRepository';
+import { listPropagationPhotoUris } from '../../database/photoRepository';
+import { deletePropagationRows } from '../../database/propagationRepository';
 import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { deletePhotoFiles } from '../photoFiles';
@@ -9,13 +9,10 @@ export async function deletePropagations(
   context: AppContext,
   propagationIds: readonly string[],
 ): Promise<void> {
-  const photoUris: string[] = [];
-  await commitWrite(context, async (transaction) => {
-    for (const propagationId of propagationIds) {
-      const photos = await listPropagationPhotos(transaction, propagationId);
-      photoUris.push(...photos.map((photo) => photo.localUri));
-      await deletePropagationRow(transaction, propagationId);
-    }
+  const photoUris = await commitWrite(context, async (transaction) => {
+    const localUris = await listPropagationPhotoUris(transaction, propagationIds);
+    await deletePropagationRows(transaction, propagationIds);
+    return localUris;
   });
   await deletePhotoFiles(context, photoUris);
 }

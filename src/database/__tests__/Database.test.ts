@@ -2,7 +2,11 @@ import { seedPropagation } from '../../../dev/seeding/seedRecords';
 import { createTestContext } from '../../../test/createTestContext';
 import type { Propagation } from '../../domain/propagation';
 import { NewerDatabaseError } from '../openMigratedConnection';
-import { countPropagations, deletePropagationRow, findPropagation } from '../propagationRepository';
+import {
+  countPropagations,
+  deletePropagationRows,
+  findPropagation,
+} from '../propagationRepository';
 import { readSettings, updateSettings } from '../settingsRepository';
 
 it('keeps rows after the connection closes', async () => {
@@ -21,7 +25,7 @@ it('rolls back a transaction whose work throws', async () => {
   const { id } = await seedPropagation(context);
 
   const result = context.database.runTransaction(async (transaction) => {
-    await deletePropagationRow(transaction, id);
+    await deletePropagationRows(transaction, [id]);
     throw new Error('injected failure');
   });
 
