@@ -26,10 +26,12 @@ const PROPAGATIONS_PER_PLANT = 20;
 const PROMOTIONS_PER_PLANT = 3;
 const HISTORY_DAY_COUNT = 10;
 
-interface CollectionSize {
+export interface CollectionShape {
   propagationCount: number;
   /** Gives each propagation 10 photo rows, without files. */
   hasPhotoRows?: boolean;
+  /** Every propagation is overdue, has the same parent, and has its own species and location. */
+  isSkewed?: boolean;
 }
 
 function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
@@ -57,7 +59,11 @@ function buildProgressFields(index: number, startDate: CalendarDate): Partial<Pr
   );
 }
 
-function buildFields(index: number, today: CalendarDate, plants: Plant[]): Partial<Propagation> {
+function buildTypicalFields(
+  index: number,
+  today: CalendarDate,
+  plants: Plant[],
+): Partial<Propagation> {
   const [commonName, species] = getCyclicItem(SPECIES, index);
   const startDate = addCalendarDays(today, -(21 + ((index * 37) % 340)));
   return {
@@ -72,6 +78,25 @@ function buildFields(index: number, today: CalendarDate, plants: Plant[]): Parti
   };
 }
 
+function buildSkewedFields(
+  index: number,
+  today: CalendarDate,
+  plants: Plant[],
+): Partial<Propagation> {
+  const [, species] = getCyclicItem(SPECIES, index);
+  const { nickname, startDate, rootDate } = buildTypicalFields(index, today, plants);
+  return {
+    nickname,
+    species: `${species} clone ${index + 1}`,
+    method: 'water',
+    parentPlantId: plants[0]?.id ?? null,
+    location: `Shelf ${index + 1}`,
+    startDate,
+    rootDate,
+    lastWaterChange: addCalendarDays(today, -9),
+  };
+}
+
 function listHistoryDates({ startDate }: Propagation): CalendarDate[] {
   return Array.from({ length: HISTORY_DAY_COUNT }, (_, day) => addCalendarDays(startDate, day));
 }
@@ -79,7 +104,7 @@ function listHistoryDates({ startDate }: Propagation): CalendarDate[] {
 /** A deterministic collection of any size in one family tree, with 10 water logs per propagation. */
 export async function seedGeneratedCollection(
   context: AppContext,
-  { propagationCount, hasPhotoRows = false }: CollectionSize,
+  { propagationCount, hasPhotoRows = false, isSkewed = false }: CollectionShape,
 ): Promise<void> {
   const today = getCurrentDate(context.clock);
   const plants = Array.from(
@@ -90,6 +115,7 @@ export async function seedGeneratedCollection(
     },
   );
   await context.database.runTransaction((transaction) => insertPlants(transaction, plants));
+  const buildFields = isSkewed ? buildSkewedFields : buildTypicalFields;
   const propagations = await seedPropagations(
     context,
     Array.from({ length: propagationCount }, (_, index) => buildFields(index, today, plants)),
