@@ -1,14 +1,11 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import type { TestContext } from './createTestContext';
+import { requireValue } from './requireValue';
 
 /** The file that was last offered in the share sheet. */
 export function getSharedFile({ shareSheet }: TestContext) {
-  const file = shareSheet.offeredFiles.at(-1);
-  if (!file) {
-    throw new Error('shareSheet.offeredFiles is empty');
-  }
-  return file;
+  return requireValue(shareSheet.offeredFiles.at(-1));
 }
 
 export function parseSharedCsv(context: TestContext) {

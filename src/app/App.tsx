@@ -10,7 +10,6 @@ import { AppReactContext } from '../shared/hooks/useAppContext';
 import { CurrentDateProvider } from './providers/CurrentDateProvider';
 import { useAppQueryClient } from './providers/useAppQueryClient';
 import { CrashScreen } from './startup/CrashScreen';
-import { RestoreRecovery } from './startup/RestoreRecovery';
 import { Startup } from './startup/Startup';
 
 export function App({ context }: { context: AppContext }): ReactNode {
@@ -26,9 +25,7 @@ export function App({ context }: { context: AppContext }): ReactNode {
                 onError={context.crashReporter.recordError}
               >
                 <CurrentDateProvider>
-                  <RestoreRecovery>
-                    <Startup />
-                  </RestoreRecovery>
+                  <Startup />
                 </CurrentDateProvider>
               </ErrorBoundary>
             </KeyboardProvider>

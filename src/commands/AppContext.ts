@@ -7,6 +7,8 @@ export interface AppContext extends Services {
   database: Database;
   /** Held while reminders and the widget snapshot are derived from the database. */
   deviceSyncMutex: Mutex;
+  /** Held while the files of a restore are unpacked, installed or cleaned up. */
+  restoreMutex: Mutex;
   /** Called after every committed write. */
   changeListeners: Set<() => void>;
 }
@@ -18,6 +20,7 @@ export function createAppContext<ProvidedServices extends Services>(
     ...services,
     database: createDatabase(services.databaseDriver),
     deviceSyncMutex: new Mutex(),
+    restoreMutex: new Mutex(),
     changeListeners: new Set(),
   };
 }

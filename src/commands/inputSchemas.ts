@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { CalendarDate } from '../domain/calendarDate';
-import { countCodePoints, trimText } from '../domain/text';
+import { convertToSingleLine, countCodePoints, trimText } from '../domain/text';
 import { t } from '../i18n/i18n';
 import { UserFacingError } from './UserFacingError';
 
@@ -11,12 +11,21 @@ export const calendarDateSchema = z.custom<CalendarDate>(
   t('errors.invalidDate'),
 );
 
+function limitLength(schema: z.ZodString, maxLength: number): z.ZodString {
+  return schema.refine(
+    (text) => countCodePoints(text) <= maxLength,
+    t('errors.tooLong', { maxLength }),
+  );
+}
+
 /** Trims the text and limits its length in code points. Blank text is valid. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(trimText)
-    .refine((text) => countCodePoints(text) <= maxLength, t('errors.tooLong', { maxLength }));
+  return limitLength(z.string().overwrite(trimText), maxLength);
+}
+
+/** For a one-line field, where a pasted line break or tab becomes a space. */
+export function createLineSchema(maxLength: number): z.ZodString {
+  return limitLength(z.string().overwrite(convertToSingleLine), maxLength);
 }
 
 /** Empty optional text is stored as NULL. */

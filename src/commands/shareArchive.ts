@@ -1,6 +1,7 @@
 import type { ArchiveOptions } from '../services/Archiver';
 import type { FileStorage } from '../services/FileStorage';
 import type { AppContext } from './AppContext';
+import { assertNotAborted } from './assertNotAborted';
 import { listPhotoFiles } from './backup/restorePaths';
 import { createId } from './createId';
 import { assertFreeSpace, sumByteCounts } from './freeSpace';
@@ -60,13 +61,6 @@ async function listStagedFiles(
     }
   }
   return { files, missingPhotoCount };
-}
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new Error('signal is aborted');
-  }
 }
 
 /** The archiver takes entry paths from a directory tree, so each file is first written to one. */

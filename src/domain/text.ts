@@ -21,6 +21,10 @@ export function trimText(text: string): string {
   return text.replaceAll('\u0000', '').trim();
 }
 
+export function convertToSingleLine(text: string): string {
+  return trimText(text).replace(/\s+/g, ' ');
+}
+
 /** Folds case, accents, apostrophes and white space, so that equal words compare as equal. */
 export function normalizeText(text: string): string {
   return text
@@ -30,4 +34,8 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+export function containsEveryWord(normalizedText: string, normalizedQuery: string): boolean {
+  return normalizedQuery.split(' ').every((word) => normalizedText.includes(word));
 }

@@ -3,6 +3,7 @@ import { seedPropagation, seedUnreadableDatabase } from '../../../dev/seeding/se
 import { createTestContext } from '../../../test/createTestContext';
 import { renderApp } from '../../../test/renderApp';
 import { flushUpdates, pressButton } from '../../../test/userActions';
+import { moveDatabaseAside } from '../../commands/backup/unreadableDatabase';
 import { App } from '../App';
 
 it('shows the launch screen while the database opens', async () => {
@@ -39,6 +40,21 @@ it('opens the database on a retry', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('No cuttings yet')).toBeOnTheScreen();
+});
+
+it('on a retry, opens the database that a failed restore left moved aside', async () => {
+  const context = await createTestContext();
+  await seedPropagation(context, { nickname: 'Pothos' });
+  await context.database.close();
+  jest
+    .spyOn(context.databaseDriver, 'openConnection')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await renderApp(context);
+  await moveDatabaseAside(context);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Pothos')).toBeOnTheScreen();
 });
 
 it('asks for an update when the database is from a newer version', async () => {

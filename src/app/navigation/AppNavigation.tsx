@@ -6,10 +6,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Portal } from 'react-native-paper';
 import type { StackParamList } from '../../shared/routes';
 import { DARK_COLORS, LIGHT_COLORS } from '../../shared/theme/colors';
 import { type ColorScheme, useTheme } from '../../shared/theme/theme';
+import { OverlayHost } from '../../shared/ui/overlays/OverlayHost';
 import { useLifecycleTasks } from '../startup/useLifecycleTasks';
 import { StackNavigator } from './StackNavigator';
 import { useExternalLinks } from './useExternalLinks';
@@ -31,9 +31,9 @@ export function AppNavigation(): ReactNode {
       theme={NAVIGATION_THEMES[colorScheme]}
       onReady={() => setIsReady(true)}
     >
-      <Portal.Host>
+      <OverlayHost>
         <StackNavigator />
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -9,7 +9,8 @@ import {
   SnackbarContext,
   SnackbarHeightContext,
 } from '../../shared/hooks/useSnackbar';
-import { RADIUS, SPACING } from '../../shared/theme/tokens';
+import { useVoiceOverAnnouncement } from '../../shared/hooks/useVoiceOverAnnouncement';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../shared/theme/tokens';
 
 const DURATION_MILLISECONDS = 6000;
 /** Clears the tab bar and a form's submit bar. */
@@ -34,6 +35,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
       action,
     }));
   }, []);
+  useVoiceOverAnnouncement(message?.text);
 
   return (
     <SnackbarContext value={showSnackbar}>
@@ -62,5 +64,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
 const styles = StyleSheet.create({
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
-  action: { minHeight: 44 },
+  action: { minHeight: MIN_TARGET_SIZE },
 });

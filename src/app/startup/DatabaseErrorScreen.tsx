@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { NewerDatabaseError } from '../../database/openMigratedConnection';
 import { RestoreButton } from '../../features/backup/components/RestoreButton';
 import { Button } from '../../shared/ui/Button';
-import { Screen } from '../../shared/ui/Screen';
-import { MessageState } from '../../shared/ui/states/MessageState';
+import { OverlayHost } from '../../shared/ui/overlays/OverlayHost';
+import { StartupMessage } from './StartupMessage';
 
 interface DatabaseErrorScreenProps {
   error: Error;
@@ -16,19 +15,15 @@ export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps
   const { t } = useTranslation();
   const cause = error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed';
   return (
-    <Portal.Host>
-      <Screen>
-        <MessageState
-          icon="database-alert-outline"
-          title={t(`app.${cause}.title`)}
-          message={t(`app.${cause}.message`)}
-        >
-          <Button label={t('common.tryAgain')} onPress={onRetry} />
-          {cause === 'databaseFailed' && (
-            <RestoreButton label={t('backup.restore.recoveryAction')} />
-          )}
-        </MessageState>
-      </Screen>
-    </Portal.Host>
+    <OverlayHost>
+      <StartupMessage
+        icon="database-alert-outline"
+        title={t(`app.${cause}.title`)}
+        message={t(`app.${cause}.message`)}
+      >
+        <Button label={t('common.tryAgain')} onPress={onRetry} />
+        {cause === 'databaseFailed' && <RestoreButton label={t('backup.restore.recoveryAction')} />}
+      </StartupMessage>
+    </OverlayHost>
   );
 }

@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { readStartupSettings } from '../../commands/lifecycle';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { useSettings } from '../../shared/hooks/useSettings';
+import { useAppContext } from '../../shared/hooks/useAppContext';
 import { ThemeProvider } from '../../shared/theme/ThemeProvider';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { SnackbarProvider } from '../providers/SnackbarProvider';
@@ -10,7 +12,11 @@ import { LaunchScreen } from './LaunchScreen';
 
 /** Reading the settings opens the database; its result selects the theme and the first screen. */
 export function Startup(): ReactNode {
-  const settings = useSettings();
+  const context = useAppContext();
+  const settings = useQuery({
+    queryKey: ['settings'],
+    queryFn: () => readStartupSettings(context),
+  });
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const { appearance } = settings.data ?? DEFAULT_SETTINGS;
 

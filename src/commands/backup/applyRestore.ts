@@ -1,19 +1,14 @@
 import { PHOTO_DIRECTORY } from '../../domain/photo';
 import { hasWaterSchedule } from '../../domain/waterSchedule';
 import type { AppContext } from '../AppContext';
-import { publishChange } from '../commitWrite';
 import { requestReminderPermission } from '../device-sync/requestReminderPermission';
 import { getPhotoPath } from '../photoFiles';
 import { refreshEntitlement } from '../premium/entitlement';
-import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 import type { PreparedRestore } from './prepareRestore';
 import { createRestorePoint, replaceCollection } from './replaceCollection';
 import { listPhotoFiles } from './restorePaths';
-import {
-  createUnreadableRestorePoint,
-  moveDatabaseAside,
-  resolvePendingDatabase,
-} from './unreadableDatabase';
+import { runRestoreOperation } from './runRestoreOperation';
+import { createUnreadableRestorePoint, moveDatabaseAside } from './unreadableDatabase';
 
 /** A photo file never changes, so one that is already stored under the same name stays. */
 async function installPhotoFiles(
@@ -47,20 +42,9 @@ async function commitRestore(context: AppContext, restore: PreparedRestore): Pro
   });
 }
 
-/**
- * All or nothing: until the transaction commits, it only adds files that nothing refers to. The
- * clean-up below also runs at launch, which covers a process that is killed part-way.
- */
+/** All or nothing: until the transaction commits, it only adds files that nothing refers to. */
 export async function applyRestore(context: AppContext, restore: PreparedRestore): Promise<void> {
-  const { recordError } = context.crashReporter;
-  try {
-    await commitRestore(context, restore);
-  } finally {
-    await resolvePendingDatabase(context)
-      .then(() => deleteUnreferencedFiles(context))
-      .catch(recordError);
-  }
-  publishChange(context);
+  await runRestoreOperation(context, () => commitRestore(context, restore));
   void refreshEntitlement(context);
   if (restore.collection.records.propagations.some(hasWaterSchedule)) {
     void requestReminderPermission(context);

@@ -1,11 +1,12 @@
 import { listReferencedPhotoUris, listRestorePoints } from '../../database/restorePointRepository';
 import type { AppContext } from '../AppContext';
-import { getRestoreRootDirectory, listPhotoFiles, PENDING_DATABASE_NAME } from './restorePaths';
+import { getRestoreDirectory, getRestoreRootDirectory, listPhotoFiles } from './restorePaths';
+import { hasPendingDatabase } from './unreadableDatabase';
 
 async function listObsoleteDirectories({ database, fileStorage }: AppContext): Promise<string[]> {
   const entries = await fileStorage.listDirectory(getRestoreRootDirectory(fileStorage));
   const restorePoints = await listRestorePoints(database);
-  const keptNames = [PENDING_DATABASE_NAME, ...restorePoints.map(({ id }) => id)];
+  const keptNames = restorePoints.map(({ id }) => id);
   return entries.filter(({ name }) => !keptNames.includes(name)).map(({ path }) => path);
 }
 
@@ -24,6 +25,9 @@ async function deleteUnreferencedPhotos({ database, fileStorage }: AppContext): 
  * a restore point, which is deleted last; an ordinary launch finds none and does not list the photos.
  */
 export async function deleteUnreferencedFiles(context: AppContext): Promise<void> {
+  if (await hasPendingDatabase(context)) {
+    return;
+  }
   const obsoleteDirectories = await listObsoleteDirectories(context);
   if (obsoleteDirectories.length > 0) {
     await deleteUnreferencedPhotos(context);
@@ -31,4 +35,9 @@ export async function deleteUnreferencedFiles(context: AppContext): Promise<void
   for (const directory of obsoleteDirectories) {
     await context.fileStorage.deletePath(directory);
   }
+}
+
+/** Makes the next `deleteUnreferencedFiles` check the photos, by leaving an obsolete directory. */
+export function requestFileCleanup({ fileStorage }: AppContext): Promise<void> {
+  return fileStorage.createDirectory(getRestoreDirectory(fileStorage, 'cleanup-request'));
 }

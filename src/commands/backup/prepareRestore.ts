@@ -3,12 +3,14 @@ import type { Collection, CollectionSummary } from '../../domain/collection';
 import type { Timestamp } from '../../domain/localTime';
 import type { ArchiveOptions } from '../../services/Archiver';
 import type { AppContext } from '../AppContext';
+import { assertNotAborted } from '../assertNotAborted';
 import { prepareShareDirectory } from '../shareDirectory';
 import { createBackupFileError } from './backupErrors';
 import { type Manifest, MANIFEST_NAME } from './backupFormat';
 import { readCollectionFiles, readManifest } from './collectionFiles';
 import { inspectArchive } from './inspectArchive';
 import { getRestoreDirectory, listPhotoFiles, STAGING_NAME } from './restorePaths';
+import { resolvePendingDatabase } from './unreadableDatabase';
 import { validateRecords } from './validateRecords';
 
 // docs/data.md and the message `backup.fileErrors.tooManyRecords` state this limit.
@@ -55,7 +57,10 @@ async function countMissingPhotos(
   ).length;
 }
 
-async function readCurrentSummary({ database }: AppContext): Promise<CollectionSummary | null> {
+async function readCurrentSummary(context: AppContext): Promise<CollectionSummary | null> {
+  const { database } = context;
+  // The rollback of an earlier attempt can have failed.
+  await resolvePendingDatabase(context);
   const isReadable = await passesIntegrityCheck(database).catch(() => false);
   return isReadable ? readCollectionSummary(database) : null;
 }
@@ -63,7 +68,7 @@ async function readCurrentSummary({ database }: AppContext): Promise<CollectionS
 async function unpackBackup(
   context: AppContext,
   zipPath: string,
-  onProgress: ArchiveOptions['onProgress'],
+  options: ArchiveOptions,
 ): Promise<PreparedRestore> {
   const { archiver, fileStorage } = context;
   const stagingDirectory = getRestoreDirectory(fileStorage, STAGING_NAME);
@@ -79,9 +84,7 @@ async function unpackBackup(
   const manifest = await readManifest(fileStorage, directory);
   assertRecordCountWithinLimit(manifest);
 
-  await archiver
-    .extractArchive(zipPath, stagingDirectory, { onProgress })
-    .catch(throwExtractionError);
+  await archiver.extractArchive(zipPath, stagingDirectory, options).catch(throwExtractionError);
   const collection = await readCollectionFiles(fileStorage, directory, manifest);
   await validateRecords(context, collection.records);
   return {
@@ -96,17 +99,23 @@ async function unpackBackup(
 /** Asks for a file and validates all of it, changing no data. Returns null when the user cancels. */
 export async function prepareRestore(
   context: AppContext,
-  onProgress?: ArchiveOptions['onProgress'],
+  options: ArchiveOptions = {},
 ): Promise<PreparedRestore | null> {
-  const { crashReporter, documentPicker, fileStorage } = context;
+  const { crashReporter, documentPicker, fileStorage, restoreMutex } = context;
   const zipPath = `${await prepareShareDirectory(fileStorage, 'restore')}/backup.zip`;
   if (!(await documentPicker.pickFile(zipPath))) {
     return null;
   }
+  options.onProgress?.(0);
   try {
-    return await unpackBackup(context, zipPath, onProgress);
+    const restore = await restoreMutex.runExclusive(() => unpackBackup(context, zipPath, options));
+    assertNotAborted(options.signal);
+    return restore;
   } catch (error) {
     await abandonRestore(context).catch(crashReporter.recordError);
+    if (options.signal?.aborted) {
+      return null;
+    }
     throw error;
   } finally {
     await fileStorage.deletePath(zipPath).catch(crashReporter.recordError);

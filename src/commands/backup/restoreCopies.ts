@@ -1,16 +1,15 @@
 import { deleteRestorePointRow } from '../../database/restorePointRepository';
 import type { AppContext } from '../AppContext';
-import { commitWrite } from '../commitWrite';
 import { deleteScratchDatabase } from './databaseFiles';
-import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 import { getRestoreRootDirectory } from './restorePaths';
+import { runRestoreOperation } from './runRestoreOperation';
 
-export async function discardRestorePoint(
-  context: AppContext,
-  restorePointId: string,
-): Promise<void> {
-  await commitWrite(context, (transaction) => deleteRestorePointRow(transaction, restorePointId));
-  await deleteUnreferencedFiles(context).catch(context.crashReporter.recordError);
+export function discardRestorePoint(context: AppContext, restorePointId: string): Promise<void> {
+  return runRestoreOperation(context, () =>
+    context.database.runTransaction((transaction) =>
+      deleteRestorePointRow(transaction, restorePointId),
+    ),
+  );
 }
 
 /** Deletes the files of every restore point. Call it after `deleteRestorePointRows` has committed. */

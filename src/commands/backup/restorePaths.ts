@@ -10,7 +10,7 @@ export function getRestoreRootDirectory(fileStorage: FileStorage): string {
   return `${fileStorage.documentDirectory}/restore`;
 }
 
-/** `name` is a restore point id or one of the names above. */
+/** `name` is a restore point id or the name of a temporary directory. */
 export function getRestoreDirectory(fileStorage: FileStorage, name: string): string {
   return `${getRestoreRootDirectory(fileStorage)}/${name}`;
 }

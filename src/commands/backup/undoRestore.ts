@@ -2,12 +2,11 @@ import { deleteRestorePointRow } from '../../database/restorePointRepository';
 import type { Collection, RestorePoint } from '../../domain/collection';
 import { t } from '../../i18n/i18n';
 import type { AppContext } from '../AppContext';
-import { commitWrite } from '../commitWrite';
 import { UserFacingError } from '../UserFacingError';
 import { readCollectionFiles, readManifest } from './collectionFiles';
-import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 import { createRestorePoint, replaceCollection } from './replaceCollection';
 import { getRestoreDirectory } from './restorePaths';
+import { runRestoreOperation } from './runRestoreOperation';
 import { readKeptDatabase } from './unreadableDatabase';
 
 async function readRestorePoint(
@@ -25,20 +24,20 @@ async function readRestorePoint(
     : readCollectionFiles(fileStorage, directory, await readManifest(fileStorage, directory));
 }
 
-/** Brings a restore point back. The data that it replaces becomes a restore point in turn. */
-export async function undoRestore(context: AppContext, restorePoint: RestorePoint): Promise<void> {
+async function commitUndo(context: AppContext, restorePoint: RestorePoint): Promise<void> {
+  const { id, kind } = restorePoint;
   const collection = await readRestorePoint(context, restorePoint);
-  try {
-    await commitWrite(context, async (transaction) => {
-      await createRestorePoint(
-        context,
-        transaction,
-        restorePoint.kind === 'undo' ? 'restore' : 'undo',
-      );
-      await deleteRestorePointRow(transaction, restorePoint.id);
-      await replaceCollection(transaction, collection);
-    });
-  } finally {
-    await deleteUnreferencedFiles(context).catch(context.crashReporter.recordError);
-  }
+  await context.database.runTransaction(async (transaction) => {
+    await createRestorePoint(context, transaction, kind === 'undo' ? 'restore' : 'undo');
+    // A damaged database can return only some of its rows, so it stays until the user discards it.
+    if (kind !== 'unreadable') {
+      await deleteRestorePointRow(transaction, id);
+    }
+    await replaceCollection(transaction, collection);
+  });
+}
+
+/** Brings a restore point back. The data that it replaces becomes a restore point in turn. */
+export function undoRestore(context: AppContext, restorePoint: RestorePoint): Promise<void> {
+  return runRestoreOperation(context, () => commitUndo(context, restorePoint));
 }

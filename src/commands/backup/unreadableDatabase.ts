@@ -61,6 +61,11 @@ export async function createUnreadableRestorePoint(
   );
 }
 
+/** While this is true, the database at `databasePath` can be an empty one that will be deleted. */
+export function hasPendingDatabase({ fileStorage }: AppContext): Promise<boolean> {
+  return fileStorage.pathExists(getRestoreDirectory(fileStorage, PENDING_DATABASE_NAME));
+}
+
 /**
  * Ends what `moveDatabaseAside` began: the files join their restore point if the restore committed,
  * and otherwise move back. At launch, this must finish before anything else reads the database.
@@ -68,7 +73,7 @@ export async function createUnreadableRestorePoint(
 export async function resolvePendingDatabase(context: AppContext): Promise<void> {
   const { database, fileStorage } = context;
   const pendingDirectory = getRestoreDirectory(fileStorage, PENDING_DATABASE_NAME);
-  if (!(await fileStorage.pathExists(pendingDirectory))) {
+  if (!(await hasPendingDatabase(context))) {
     return;
   }
   const isMovedAside = await fileStorage.pathExists(getKeptDatabasePath(pendingDirectory));

@@ -5,8 +5,10 @@ import { deleteRestorePointRows } from '../../database/restorePointRepository';
 import { updateSettings } from '../../database/settingsRepository';
 import { PHOTO_DIRECTORY } from '../../domain/photo';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { normalizeText } from '../../domain/text';
 import { t } from '../../i18n/i18n';
 import type { AppContext } from '../AppContext';
+import { requestFileCleanup } from '../backup/deleteUnreferencedFiles';
 import { deleteRestoreCopies } from '../backup/restoreCopies';
 import { commitWrite } from '../commitWrite';
 import { syncWidgetSnapshot } from '../device-sync/syncWidgetSnapshot';
@@ -20,8 +22,9 @@ export interface DeletionResult {
   isComplete: boolean;
 }
 
+/** Ignores case and spaces, which keyboards and dictation choose for the user. */
 export function isDeletionConfirmed(confirmation: string): boolean {
-  return confirmation.trim() === t('settings.deleteAll.confirmationWord');
+  return normalizeText(confirmation) === normalizeText(t('settings.deleteAll.confirmationWord'));
 }
 
 /** A failed step is logged and stops no other step. */
@@ -62,6 +65,8 @@ export async function deleteAllData(
       t('settings.deleteAll.confirmationLabel'),
     );
   }
+  // If the process is killed after the commit, the next launch deletes the photo files.
+  await requestFileCleanup(context).catch(context.crashReporter.recordError);
   await commitWrite(context, async (transaction) => {
     await deleteCollectionRows(transaction);
     await deleteRestorePointRows(transaction);

@@ -18,7 +18,6 @@ export const exporting = {
     description: 'A folder for each cutting, with every photo named by its cutting and date.',
     action: 'Export photos',
     progressTitle: 'Packing your photos',
-    progressMessage: 'Keep Rootkin open until it’s done.',
     none: 'There are no photos to export yet. Add one from any cutting’s page.',
     allMissing: 'Your photos are no longer on this phone, so there are none to export.',
     skipped_one: '{{count}} photo is no longer on this phone and was left out.',

@@ -25,9 +25,6 @@ export const settings = {
     system: 'System',
   },
   backup: {
-    label: 'Back up or restore',
-    never: 'No backup yet',
-    lastBackup: 'Last backup: {{date}}',
     undoRestore: 'Undo restore',
     undoRestoreHint: 'Go back to the records you had before',
   },

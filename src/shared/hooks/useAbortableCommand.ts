@@ -4,7 +4,7 @@ import type { ArchiveOptions } from '../../services/Archiver';
 import { type Command, useCommand } from './useCommand';
 
 interface AbortableCommand<Result> extends Command<void, Result> {
-  /** The props for a `ProgressDialog`. Null while idle, and from the moment of an abort. */
+  /** The props for a `ProgressDialog`. Null before the first progress report and after an abort. */
   progress: { fraction: number; onCancel: () => void } | null;
 }
 
@@ -14,17 +14,18 @@ export function useAbortableCommand<Result>(
 ): AbortableCommand<Result> {
   const [controller, setController] = useState<AbortController | null>(null);
   // Whole percentages limit the number of renders, whatever the number of files.
-  const [percentage, setPercentage] = useState(0);
+  const [percentage, setPercentage] = useState<number | null>(null);
+  const { run, isPending } = useCommand(startCommand, { playsHaptic: false });
 
-  const { run, isPending } = useCommand((context) => {
+  function startCommand(context: AppContext): Promise<Result> {
     const newController = new AbortController();
     setController(newController);
-    setPercentage(0);
+    setPercentage(null);
     return command(context, {
       signal: newController.signal,
       onProgress: (fraction) => setPercentage(Math.floor(fraction * 100)),
     }).finally(() => setController(null));
-  });
+  }
 
   function abortCommand(): void {
     controller?.abort();
@@ -34,6 +35,9 @@ export function useAbortableCommand<Result>(
   return {
     run,
     isPending,
-    progress: controller && { fraction: percentage / 100, onCancel: abortCommand },
+    progress:
+      controller && percentage !== null
+        ? { fraction: percentage / 100, onCancel: abortCommand }
+        : null,
   };
 }

@@ -12,6 +12,11 @@ interface CommandCallbacks<Result> {
   onError?: (error: unknown) => void;
 }
 
+interface CommandOptions {
+  /** The haptic confirms a write. Pass false for a command that can succeed without one. */
+  playsHaptic?: boolean;
+}
+
 export interface Command<Input, Result> {
   /** Ignored while an earlier call is running, so a double tap has the effect of one tap. */
   run: (input: Input, callbacks?: CommandCallbacks<Result>) => void;
@@ -20,13 +25,18 @@ export interface Command<Input, Result> {
 
 export function useCommand<Input = void, Result = void>(
   command: (context: AppContext, input: Input) => Promise<Result>,
+  { playsHaptic = true }: CommandOptions = {},
 ): Command<Input, Result> {
   const context = useAppContext();
   const showSnackbar = useSnackbar();
   const isRunningRef = useRef(false);
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (input: Input) => command(context, input),
-    onSuccess: () => context.device.playConfirmationHaptic(),
+    onSuccess: () => {
+      if (playsHaptic) {
+        context.device.playConfirmationHaptic();
+      }
+    },
     onError: (error) => recordUnexpectedError(context, error),
     onSettled: () => {
       isRunningRef.current = false;

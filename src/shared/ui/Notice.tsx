@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -17,6 +18,7 @@ interface NoticeProps {
 export function Notice({ message, isError = false, icon, action }: NoticeProps): ReactNode {
   const styles = useStyles();
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-outline';
+  useVoiceOverAnnouncement(isError ? message : undefined);
   return (
     <View style={styles.notice}>
       <View style={styles.row}>

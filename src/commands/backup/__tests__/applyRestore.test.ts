@@ -9,6 +9,7 @@ import {
   createBackupBytes,
   getLatestRestorePoint,
   restoreBackupBytes,
+  undoLatestRestore,
 } from '../../../../test/backups';
 import { createSeededContext } from '../../../../test/createSeededContext';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
@@ -31,10 +32,6 @@ async function createContextWithPhoto() {
   await seedPhoto(context, { id: 'replaced-photo', propagationId: 'replaced' });
   const { records, photoContents, preferences } = await readStoredState(context);
   return { context, originalState: { records, photoContents, preferences } };
-}
-
-async function undoLatestRestore(context: TestContext) {
-  await undoRestore(context, await getLatestRestorePoint(context));
 }
 
 it('reproduces every row and photo on another phone', async () => {
@@ -176,17 +173,33 @@ describe('over an unreadable database', () => {
 
     await expect(undoLatestRestore(context)).rejects.toThrow('the kept database is unreadable');
   });
+});
 
-  it('can be undone when the failure was temporary', async () => {
+describe('over a database that was unreadable only temporarily', () => {
+  async function restoreDuringReadFailure() {
     const { context, originalState } = await createContextWithPhoto();
     jest
       .spyOn(context.database, 'selectFirstRow')
       .mockRejectedValueOnce(new Error('disk I/O error'));
     await restoreSeededBackup(context);
+    return { context, originalState };
+  }
+
+  it('can be undone', async () => {
+    const { context, originalState } = await restoreDuringReadFailure();
     expect(await getLatestRestorePoint(context)).toMatchObject({ kind: 'unreadable' });
 
     await undoLatestRestore(context);
 
     expect(await readStoredState(context)).toMatchObject(originalState);
+  });
+
+  it('keeps the database file after the undo', async () => {
+    const { context } = await restoreDuringReadFailure();
+    const { id } = await getLatestRestorePoint(context);
+
+    await undoLatestRestore(context);
+
+    expect(listDocumentFiles(context)).toContain(`/documents/restore/${id}/database`);
   });
 });

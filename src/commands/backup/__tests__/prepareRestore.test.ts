@@ -2,9 +2,11 @@ import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { createBackupBytes, prepareBackupBytes } from '../../../../test/backups';
 import { createSeededContext } from '../../../../test/createSeededContext';
 import { requireValue } from '../../../../test/requireValue';
+import { getSharedFile } from '../../../../test/sharedFiles';
 import { readStoredState } from '../../../../test/storedState';
 import { exportPhotos } from '../../export/exportPhotos';
 import { prepareRestore } from '../prepareRestore';
+import { moveDatabaseAside } from '../unreadableDatabase';
 
 type Corruption = (files: Unzipped) => Uint8Array;
 
@@ -29,6 +31,26 @@ async function createUnzippedBackup() {
 
 it('returns null when the user cancels the picker', async () => {
   expect(await prepareRestore(await createSeededContext())).toBeNull();
+});
+
+it('returns null and leaves no unpacked file when it is aborted', async () => {
+  const context = await createSeededContext();
+  context.documentPicker.selectedBytes = await createBackupBytes(context);
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+  expect(await prepareRestore(context, options)).toBeNull();
+  expect(context.fileStorage.listFilePaths('/documents/restore')).toEqual([]);
+});
+
+it('summarizes a database that an earlier attempt left moved aside', async () => {
+  const context = await createSeededContext();
+  const backupBytes = await createBackupBytes(context);
+  await moveDatabaseAside(context);
+
+  const restore = await prepareBackupBytes(context, backupBytes);
+
+  expect(restore.currentSummary).toMatchObject({ propagationCount: 6 });
 });
 
 it.each([
@@ -132,7 +154,7 @@ describe.each<[string, Corruption, string]>([
 it('names the photo export when it is chosen by mistake', async () => {
   const context = await createSeededContext();
   await exportPhotos(context, {});
-  const { bytes } = requireValue(context.shareSheet.offeredFiles[0]);
+  const { bytes } = getSharedFile(context);
 
   await expect(prepareBackupBytes(context, bytes)).rejects.toHaveProperty(
     'userMessage',

@@ -7,6 +7,7 @@ import { readSettings } from '../../../database/settingsRepository';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { syncDeviceState } from '../../device-sync/syncDeviceState';
 import { exportCsv } from '../../export/exportCsv';
+import { runLaunchTasks } from '../../lifecycle';
 import { readIsPremium } from '../../premium/entitlement';
 import { deleteAllData } from '../deleteAllData';
 import { setDiagnosticsConsent } from '../diagnosticsConsent';
@@ -39,7 +40,16 @@ async function listNonEmptyTables() {
   return tables.filter((_, index) => firstRows[index] !== null).map(({ name }) => name);
 }
 
-it.each(['', 'delete', 'DELETE ALL'])('refuses the confirmation "%s"', async (confirmation) => {
+it.each(['delete', 'Delete ', ' DELETE', 'ＤＥＬＥＴＥ'])(
+  'accepts the confirmation "%s"',
+  async (confirmation) => {
+    await deleteAllData(context, confirmation);
+
+    expect(await countPropagations(context.database)).toBe(0);
+  },
+);
+
+it.each(['', 'DELET', 'DELETE ALL'])('refuses the confirmation "%s"', async (confirmation) => {
   await expect(deleteAllData(context, confirmation)).rejects.toMatchObject({
     userMessage: 'Type DELETE to confirm',
   });
@@ -140,4 +150,16 @@ it('runs the remaining steps after one has failed, and reports an incomplete del
 
   expect(await deleteAllData(context, 'DELETE')).toEqual({ isComplete: false });
   expect(context.images.clearCaches).toHaveBeenCalled();
+});
+
+it('deletes the photo files at the next launch when it was interrupted', async () => {
+  const deletePath = jest
+    .spyOn(context.fileStorage, 'deletePath')
+    .mockRejectedValue(new Error('EACCES'));
+  await deleteAllData(context, 'DELETE');
+  deletePath.mockRestore();
+
+  await runLaunchTasks(context);
+
+  expect(context.fileStorage.listFilePaths(context.fileStorage.documentDirectory)).toEqual([]);
 });

@@ -65,7 +65,11 @@ export function CreateBackupCard({ isPremium, lastBackupAt }: CreateBackupCardPr
         />
       )}
       {backupCommand.progress && (
-        <ProgressDialog title={t('backup.create.progress')} {...backupCommand.progress} />
+        <ProgressDialog
+          title={t('backup.create.progress')}
+          message={t('common.keepAppOpen')}
+          {...backupCommand.progress}
+        />
       )}
     </ActionCard>
   );

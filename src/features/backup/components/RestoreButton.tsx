@@ -7,6 +7,7 @@ import {
   prepareRestore,
 } from '../../../commands/backup/prepareRestore';
 import { getUserMessage } from '../../../commands/UserFacingError';
+import { useAbortableCommand } from '../../../shared/hooks/useAbortableCommand';
 import { useCommand } from '../../../shared/hooks/useCommand';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
 import { Button } from '../../../shared/ui/Button';
@@ -16,7 +17,6 @@ import { RestoreConfirmDialog } from './RestoreConfirmDialog';
 
 type RestoreStep =
   | { name: 'idle' }
-  | { name: 'checking'; fraction: number }
   | { name: 'confirming'; restore: PreparedRestore }
   | { name: 'failed'; message: string };
 
@@ -32,16 +32,16 @@ export function RestoreButton({ label, onRestored }: RestoreButtonProps): ReactN
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [step, setStep] = useState<RestoreStep>(IDLE_STEP);
-  const prepareCommand = useCommand(prepareRestore);
+  const prepareCommand = useAbortableCommand(prepareRestore);
   const applyCommand = useCommand(applyRestore);
-  const abandonCommand = useCommand(abandonRestore);
+  const abandonCommand = useCommand(abandonRestore, { playsHaptic: false });
 
   function showFailure(error: unknown): void {
     setStep({ name: 'failed', message: getUserMessage(error, t('backup.restore.failed')) });
   }
 
   function chooseFile(): void {
-    prepareCommand.run((fraction) => setStep({ name: 'checking', fraction }), {
+    prepareCommand.run(undefined, {
       onSuccess: (restore) => setStep(restore ? { name: 'confirming', restore } : IDLE_STEP),
       onError: showFailure,
     });
@@ -71,8 +71,12 @@ export function RestoreButton({ label, onRestored }: RestoreButtonProps): ReactN
         isBusy={prepareCommand.isPending || abandonCommand.isPending}
         onPress={chooseFile}
       />
-      {step.name === 'checking' && (
-        <ProgressDialog title={t('backup.restore.checking')} fraction={step.fraction} />
+      {prepareCommand.progress && (
+        <ProgressDialog
+          title={t('backup.restore.checking')}
+          message={t('common.keepAppOpen')}
+          {...prepareCommand.progress}
+        />
       )}
       {step.name === 'confirming' && (
         <RestoreConfirmDialog

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { discardRestorePoint } from '../../../commands/backup/restoreCopies';
 import { undoRestore } from '../../../commands/backup/undoRestore';
+import { getUserMessage } from '../../../commands/UserFacingError';
 import type { RestorePoint } from '../../../domain/collection';
 import { useCommand } from '../../../shared/hooks/useCommand';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
@@ -26,6 +27,22 @@ export function RestorePointCard({ restorePoint }: { restorePoint: RestorePoint 
         })
       : describeSummary(restorePoint);
 
+  function showOutcome(message: string): void {
+    setOpenDialog(null);
+    showSnackbar(message);
+  }
+
+  function confirmUndo(): void {
+    undoCommand.run(restorePoint, {
+      onSuccess: () => showOutcome(t('backup.copies.done')),
+      onError: (error) => showOutcome(getUserMessage(error)),
+    });
+  }
+
+  function confirmDiscard(): void {
+    discardCommand.run(id, { onSuccess: () => showOutcome(t('backup.copies.discarded')) });
+  }
+
   return (
     <ActionCard
       icon="archive-clock-outline"
@@ -49,11 +66,7 @@ export function RestorePointCard({ restorePoint }: { restorePoint: RestorePoint 
           message={t('backup.copies.confirmMessage')}
           confirmLabel={t('backup.copies.confirm')}
           isBusy={undoCommand.isPending}
-          onConfirm={() =>
-            undoCommand.run(restorePoint, {
-              onSuccess: () => showSnackbar(t('backup.copies.done')),
-            })
-          }
+          onConfirm={confirmUndo}
           onCancel={() => setOpenDialog(null)}
         />
       )}
@@ -64,9 +77,7 @@ export function RestorePointCard({ restorePoint }: { restorePoint: RestorePoint 
           confirmLabel={t('backup.copies.discardConfirm')}
           isDestructive
           isBusy={discardCommand.isPending}
-          onConfirm={() =>
-            discardCommand.run(id, { onSuccess: () => showSnackbar(t('backup.copies.discarded')) })
-          }
+          onConfirm={confirmDiscard}
           onCancel={() => setOpenDialog(null)}
         />
       )}

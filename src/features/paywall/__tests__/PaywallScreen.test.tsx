@@ -115,6 +115,18 @@ describe('purchase', () => {
     expect(screen.getAllByText(/./)).toHaveLength(textCount);
   });
 
+  it.each([
+    ['normal', 1],
+    ['refusing', 0],
+    ['pending', 0],
+  ] as const)('with a %s store plays the haptic %d times', async (billingMode, expectedCount) => {
+    const { device } = await openPaywall(billingMode);
+
+    await pressButton('Subscribe');
+
+    expect(device.playConfirmationHaptic).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it('says so when the store has become unreachable', async () => {
     const { billing } = await openPaywall();
     billing.mode = 'unreachable';

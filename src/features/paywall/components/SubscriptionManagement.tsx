@@ -10,7 +10,7 @@ import { Button } from '../../../shared/ui/Button';
 export function SubscriptionManagement(): ReactNode {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const management = useCommand(openSubscriptionManagement);
+  const management = useCommand(openSubscriptionManagement, { playsHaptic: false });
 
   function openManagement(): void {
     management.run(undefined, { onError: () => showSnackbar(t('paywall.storeUnavailable')) });

@@ -1,36 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findRestorePoint } from '../../../database/restorePointRepository';
-import { getLocalDate, type Timestamp } from '../../../domain/localTime';
-import { useAppContext } from '../../../shared/hooks/useAppContext';
+import type { Timestamp } from '../../../domain/localTime';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useTimestampFormatter } from '../../../shared/hooks/useTimestampFormatter';
 import { useStackNavigation } from '../../../shared/routes';
 import { LinkRow } from './LinkRow';
 
 export function BackupRows({ lastBackupAt }: { lastBackupAt: Timestamp | null }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useAppContext();
-  const { formatRelativeDate } = useFormatter();
+  const formatTimestamp = useTimestampFormatter();
   const navigation = useStackNavigation();
   const { data: restorePoint } = useDatabaseQuery(['latestRestorePoint'], ({ database }) =>
     findRestorePoint(database),
   );
 
-  function describeLastBackup(): string {
-    if (lastBackupAt === null) {
-      return t('settings.backup.never');
-    }
-    const date = formatRelativeDate(getLocalDate(Date.parse(lastBackupAt), clock));
-    return t('settings.backup.lastBackup', { date });
-  }
-
   return (
     <>
       <LinkRow
         icon="backup-restore"
-        label={t('settings.backup.label')}
-        description={describeLastBackup()}
+        label={t('backup.title')}
+        description={
+          lastBackupAt
+            ? t('backup.create.lastBackup', { date: formatTimestamp(lastBackupAt) })
+            : t('backup.create.noBackup')
+        }
         onPress={() => navigation.navigate('Backup')}
       />
       {restorePoint && restorePoint.kind !== 'undo' && (

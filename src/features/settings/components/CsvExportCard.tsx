@@ -9,7 +9,7 @@ import { Notice } from '../../../shared/ui/Notice';
 
 export function CsvExportCard({ propagationCount }: { propagationCount: number }): ReactNode {
   const { t } = useTranslation();
-  const csvExport = useCommand(exportCsv);
+  const csvExport = useCommand(exportCsv, { playsHaptic: false });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function startExport(): void {

@@ -44,7 +44,7 @@ export function PhotoExportCard({ photoCount }: { photoCount: number }): ReactNo
       {photoExport.progress && (
         <ProgressDialog
           title={t('exporting.photos.progressTitle')}
-          message={t('exporting.photos.progressMessage')}
+          message={t('common.keepAppOpen')}
           {...photoExport.progress}
         />
       )}

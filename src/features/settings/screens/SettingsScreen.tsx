@@ -6,10 +6,11 @@ import { readSettings } from '../../../database/settingsRepository';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useStackNavigation } from '../../../shared/routes';
 import { Badge } from '../../../shared/ui/Badge';
+import { Button } from '../../../shared/ui/Button';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
-import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
 import { QueryContent } from '../../../shared/ui/states/QueryContent';
+import { TabScrollView } from '../../../shared/ui/TabScrollView';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { BackupRows } from '../components/BackupRows';
 import { DeleteAllRow } from '../components/DeleteAllRow';
@@ -30,12 +31,20 @@ export function SettingsScreen(): ReactNode {
     propagationCount: await countPropagations(database),
   }));
   const premiumBadge = <Badge icon="crown-outline" label={t('common.premium')} />;
+  // A database with a damaged table still opens, so the start-up screen does not offer this.
+  const restoreButton = (
+    <Button
+      variant="secondary"
+      label={t('backup.restore.recoveryAction')}
+      onPress={() => navigation.navigate('Backup')}
+    />
+  );
   return (
     <Screen>
       <Header title={t('settings.title')} />
-      <QueryContent query={overview} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={overview} skeletonHeights={SKELETON_HEIGHTS} errorAction={restoreButton}>
         {({ settings, isPremium, propagationCount }) => (
-          <ScreenScrollView>
+          <TabScrollView>
             <SubscriptionCard isPremium={isPremium} propagationCount={propagationCount} />
             <RowGroup title={t('settings.preferences')}>
               <ReminderRows
@@ -63,7 +72,7 @@ export function SettingsScreen(): ReactNode {
             <RowGroup>
               <DeleteAllRow />
             </RowGroup>
-          </ScreenScrollView>
+          </TabScrollView>
         )}
       </QueryContent>
     </Screen>

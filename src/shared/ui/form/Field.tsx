@@ -1,5 +1,6 @@
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../theme/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -21,6 +22,7 @@ export function Field({
   const styles = useFieldStyles();
   const fieldRef = useRef<View>(null);
   const scrollToField = use(ScrollToFieldContext);
+  useVoiceOverAnnouncement(error);
 
   useEffect(() => {
     if (error !== undefined && fieldRef.current) {

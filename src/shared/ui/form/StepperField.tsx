@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
-import { IconCircle } from '../IconCircle';
-import { Touchable } from '../Touchable';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { StepperButton } from './StepperButton';
 
 interface StepperFieldProps extends FieldProps {
   value: number;
@@ -31,25 +30,23 @@ export function StepperField({
       <View
         style={[fieldStyles.control, styles.stepper, error !== undefined && fieldStyles.invalid]}
       >
-        <Touchable
-          aria-label={t('common.decrease', { label })}
-          disabled={value <= min}
-          onPress={() => onChange(value - 1)}
-          style={styles.button}
-        >
-          <IconCircle icon="minus" />
-        </Touchable>
+        <StepperButton
+          icon="minus"
+          label={t('common.decrease', { label })}
+          valueText={valueText}
+          isDisabled={value <= min}
+          onStep={() => onChange(value - 1)}
+        />
         <AppText aria-live="polite" variant="strong" isCentered style={fieldStyles.value}>
           {valueText}
         </AppText>
-        <Touchable
-          aria-label={t('common.increase', { label })}
-          disabled={value >= max}
-          onPress={() => onChange(value + 1)}
-          style={styles.button}
-        >
-          <IconCircle icon="plus" />
-        </Touchable>
+        <StepperButton
+          icon="plus"
+          label={t('common.increase', { label })}
+          valueText={valueText}
+          isDisabled={value >= max}
+          onStep={() => onChange(value + 1)}
+        />
       </View>
     </Field>
   );
@@ -57,5 +54,4 @@ export function StepperField({
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, paddingHorizontal: 0 },
-  button: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ComponentType, type ReactNode, type Ref, use, useState } from 'react';
+import { type ComponentType, type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from '../../theme/tokens';
-import { IsInsideSheetContext } from '../overlays/IsInsideSheetContext';
+import { SheetInputContext } from '../overlays/SheetInputContext';
 import { useFieldStyles } from './Field';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -28,12 +28,21 @@ export function TextBox({
   const fieldStyles = useFieldStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<View>(null);
+  const sheetInputRef = use(SheetInputContext);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = (
-    use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
+  const Input = (sheetInputRef ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
+
+  function updateFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    if (sheetInputRef) {
+      sheetInputRef.current = hasFocus ? boxRef.current : null;
+    }
+  }
+
   return (
     <View
+      ref={boxRef}
       style={[
         fieldStyles.control,
         isFocused && fieldStyles.focused,
@@ -47,11 +56,11 @@ export function TextBox({
         cursorColor={colors.accent}
         keyboardAppearance={colorScheme}
         onFocus={(event) => {
-          setIsFocused(true);
+          updateFocus(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
-          setIsFocused(false);
+          updateFocus(false);
           onBlur?.(event);
         }}
         style={[

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { useOverlayOpening } from './useOverlayOpening';
+import { Overlay } from './Overlay';
+import { useIsOwnerFocused } from './useIsOwnerFocused';
 
 interface AppDialogProps {
   title: string;
@@ -16,13 +18,17 @@ interface AppDialogProps {
 
 /** The frame of every dialog, open for as long as it is mounted. Text input belongs in a `Sheet`. */
 export function AppDialog({ title, message, onDismiss, children }: AppDialogProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
-  useOverlayOpening();
+  const isDismissable = onDismiss !== undefined;
+  // A dialog that cannot be dismissed blocks the whole app, whichever screen is in front.
+  const isVisible = useIsOwnerFocused() || !isDismissable;
   return (
-    <Portal>
+    <Overlay title={title} isVisible={isVisible}>
       <Modal
-        visible
-        dismissable={onDismiss !== undefined}
+        visible={isVisible}
+        dismissable={isDismissable}
+        overlayAccessibilityLabel={t('common.dismissDialog')}
         onDismiss={onDismiss}
         contentContainerStyle={styles.dialog}
       >
@@ -38,7 +44,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -2,12 +2,10 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -15,9 +13,11 @@ import { createThemedStyles } from '../../theme/theme';
 import { MOTION, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { IsInsideSheetContext } from './IsInsideSheetContext';
+import { Overlay } from './Overlay';
+import { SheetInputContext } from './SheetInputContext';
+import { SheetScrollView } from './SheetScrollView';
 import { useCloseRequest } from './useCloseRequest';
-import { useOverlayOpening } from './useOverlayOpening';
+import { useIsOwnerFocused } from './useIsOwnerFocused';
 
 const LIST_SNAP_POINTS = ['88%'];
 
@@ -73,11 +73,12 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { requestClose, discardDialog } = useCloseRequest(hasUnsavedInput, onClose);
-  useBackButton(requestClose);
-  useOverlayOpening();
+  const focusedInputRef = useRef<View>(null);
+  const isVisible = useIsOwnerFocused();
+  useBackButton(requestClose, isVisible);
 
   const content = (
-    <IsInsideSheetContext value={true}>
+    <>
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
@@ -85,12 +86,12 @@ export function Sheet({
         <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
       </View>
       {children}
-    </IsInsideSheetContext>
+    </>
   );
 
   return (
     <>
-      <Portal>
+      <Overlay title={title} isVisible={isVisible}>
         <Animated.View
           role="dialog"
           aria-modal
@@ -113,20 +114,24 @@ export function Sheet({
             handleComponent={SheetHandle}
             onClose={onClose}
           >
-            {hasOwnList ? (
-              <View style={[styles.content, styles.listContent, { paddingBottom: insets.bottom }]}>
-                {content}
-              </View>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            <SheetInputContext value={focusedInputRef}>
+              {hasOwnList ? (
+                <View
+                  style={[styles.content, styles.listContent, { paddingBottom: insets.bottom }]}
+                >
                   {content}
                 </View>
-              </BottomSheetScrollView>
-            )}
+              ) : (
+                <SheetScrollView
+                  style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+                >
+                  {content}
+                </SheetScrollView>
+              )}
+            </SheetInputContext>
           </BottomSheet>
         </Animated.View>
-      </Portal>
+      </Overlay>
       {discardDialog}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { IllustrationSubject } from '../../illustrations/PlantIllustration';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -30,30 +31,33 @@ export function MessageState({
 }: MessageStateProps): ReactNode {
   const pictureSize = useWindowDimensions().height / 4;
   return (
-    <ScreenScrollView>
-      <View style={styles.content}>
-        {illustration && (
-          <Picture
-            illustration={illustration}
-            style={[styles.picture, { width: pictureSize, height: pictureSize }]}
-          />
-        )}
-        {icon && <IconCircle icon={icon} size={80} color="accent" />}
-        <View style={styles.text}>
-          <AppText role="heading" variant="title" isCentered>
-            {title}
-          </AppText>
-          <AppText color="secondaryText" isCentered>
-            {message}
-          </AppText>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
+      <ScreenScrollView>
+        <View style={styles.content}>
+          {illustration && (
+            <Picture
+              illustration={illustration}
+              style={[styles.picture, { width: pictureSize, height: pictureSize }]}
+            />
+          )}
+          {icon && <IconCircle icon={icon} size={80} color="accent" />}
+          <View style={styles.text}>
+            <AppText role="heading" variant="title" isCentered>
+              {title}
+            </AppText>
+            <AppText color="secondaryText" isCentered>
+              {message}
+            </AppText>
+          </View>
+          <View style={styles.actions}>{children}</View>
         </View>
-        <View style={styles.actions}>{children}</View>
-      </View>
-    </ScreenScrollView>
+      </ScreenScrollView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   picture: { borderRadius: RADIUS.round },
   text: { gap: SPACING.sm, maxWidth: 330 },

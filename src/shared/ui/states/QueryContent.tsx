@@ -11,6 +11,8 @@ interface QueryContentProps<Data> {
   skeletonHeights?: readonly number[];
   /** For a form: a failed refresh must not unmount it and discard what the user typed. */
   keepsContentOnError?: boolean;
+  /** A button under "Try again". */
+  errorAction?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function QueryContent<Data>({
   query,
   skeletonHeights = LIST_SKELETON_HEIGHTS,
   keepsContentOnError = false,
+  errorAction,
   children,
 }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function QueryContent<Data>({
         message={t('common.loadFailed.message')}
       >
         <Button label={t('common.tryAgain')} onPress={query.refetch} />
+        {errorAction}
       </MessageState>
     );
   }
