@@ -17,7 +17,7 @@ export async function assertFreeSpace(
     const megabytes = Math.ceil((requiredByteCount - freeByteCount) / BYTES_PER_MEGABYTE);
     throw new UserFacingError(
       `freeByteCount ${freeByteCount} is below requiredByteCount ${requiredByteCount}`,
-      t('exporting.notEnoughSpace', { megabytes }),
+      t('errors.notEnoughSpace', { megabytes }),
     );
   }
 }

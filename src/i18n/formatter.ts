@@ -11,6 +11,8 @@ interface LocalePreferences {
 export interface Formatter {
   /** "21 Dec" */
   formatDate: (date: CalendarDate) => string;
+  /** "21 Dec", in any year */
+  formatDayAndMonth: (date: CalendarDate) => string;
   /** "Today", "Yesterday", "Tomorrow" or "Wed 6 Jan" */
   formatRelativeDate: (date: CalendarDate) => string;
   /** "Dec" */
@@ -47,9 +49,13 @@ export function createFormatter(locale: LocalePreferences, today: CalendarDate):
     return date.slice(0, 4) === today.slice(0, 4);
   }
 
+  function formatDayAndMonth(date: CalendarDate): string {
+    return formatCalendarDate(date, { day: 'numeric', month: 'short' });
+  }
+
   function formatDate(date: CalendarDate): string {
     return isInCurrentYear(date)
-      ? formatCalendarDate(date, { day: 'numeric', month: 'short' })
+      ? formatDayAndMonth(date)
       : formatCalendarDate(date, { day: 'numeric', month: 'short', year: 'numeric' });
   }
 
@@ -77,6 +83,7 @@ export function createFormatter(locale: LocalePreferences, today: CalendarDate):
 
   return {
     formatDate,
+    formatDayAndMonth,
     formatRelativeDate,
     formatMonth: (date) => formatCalendarDate(date, { month: 'short' }),
     formatMonthAndYear: (date) => formatCalendarDate(date, { month: 'long', year: 'numeric' }),

@@ -6,6 +6,7 @@ import { findPropagation } from '../../database/propagationRepository';
 import { useAppContext } from '../../shared/hooks/useAppContext';
 import type { StackParamList } from '../../shared/routes';
 import { type LinkTarget, parseDeepLink } from './deepLinks';
+import { consumeLaunchUrl } from './launchUrl';
 
 type RootNavigation = NavigationContainerRef<StackParamList>;
 
@@ -53,7 +54,7 @@ export function useExternalLinks(navigation: RootNavigation, isNavigationReady: 
       }
     }
 
-    Linking.getInitialURL().then(openUrl, recordError);
+    consumeLaunchUrl().then(openUrl, recordError);
     const urlSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
     const unsubscribeFromPresses = context.reminders.subscribeToPresses((propagationId) => {
       openTarget(context, navigation, { screen: 'propagation', propagationId }).catch(recordError);

@@ -7,8 +7,15 @@ import type { AppContext } from '../AppContext';
 import { commitWrite } from '../commitWrite';
 import { parseInput } from '../inputSchemas';
 
-const timePartSchema = z.int(t('settings.reminderTime.invalid')).min(0);
-const timeOfDaySchema = z.object({ hour: timePartSchema.max(23), minute: timePartSchema.max(59) });
+function createTimePartSchema(maxValue: number): z.ZodInt {
+  const message = t('settings.reminderTime.invalid');
+  return z.int(message).min(0, message).max(maxValue, message);
+}
+
+const timeOfDaySchema = z.object({
+  hour: createTimePartSchema(23),
+  minute: createTimePartSchema(59),
+});
 
 export async function setReminderTime(context: AppContext, time: TimeOfDay): Promise<void> {
   const { hour, minute } = parseInput(timeOfDaySchema, time);

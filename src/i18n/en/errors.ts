@@ -1,5 +1,6 @@
 export const errors = {
   saveFailed: 'That couldn’t be saved, so nothing changed. Check your free storage and try again.',
+  notEnoughSpace: 'Your phone is too full. Free up {{megabytes, number}} MB, then try again.',
   tooLong: 'Use {{maxLength, number}} characters or fewer.',
   invalidDate: 'Choose a date.',
   futureDate: 'That day hasn’t come yet. Choose today or earlier.',

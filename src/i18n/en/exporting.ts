@@ -1,7 +1,6 @@
 export const exporting = {
   title: 'Export',
   failed: 'The export couldn’t be made. Check your free storage and try again.',
-  notEnoughSpace: 'Your phone is too full. Free up {{megabytes, number}} MB, then try again.',
   backupHint:
     'Moving to a new phone? Rootkin can’t read an export back in, so make a backup instead.',
   backupAction: 'Make a backup',

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
@@ -15,13 +14,14 @@ interface ThemeProviderProps {
 }
 
 function buildPaperTheme({ colorScheme, colors }: Theme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = THEMES[colorScheme === 'dark' ? 'light' : 'dark'].colors;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, which bundles every component.
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       surface: colors.sheet,

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
-import { COMPACT_MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  CONTROL_HEIGHT,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../theme/tokens';
 import { AppText } from './AppText';
 import { HorizontalGradient } from './HorizontalGradient';
 import { IconButton } from './IconButton';
@@ -47,7 +53,7 @@ export function Header({
           />
         )}
         {titleContent ? (
-          <View style={styles.title}>{titleContent}</View>
+          <View style={styles.titleContent}>{titleContent}</View>
         ) : (
           <AppText
             role="heading"
@@ -82,4 +88,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
   },
   title: { flex: 1 },
+  // A search box is taller than the row, and must not change the header's height.
+  titleContent: { flex: 1, marginVertical: (MIN_TARGET_SIZE - CONTROL_HEIGHT) / 2 },
 });

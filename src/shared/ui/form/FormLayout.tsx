@@ -11,6 +11,9 @@ import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { ScrollToFieldContext } from './ScrollToFieldContext';
 
+/** Room under the focused field for its error text or a row of suggestions. */
+const FOCUSED_FIELD_CLEARANCE = 80;
+
 interface FormLayoutProps {
   submitLabel: string;
   isSubmitting: boolean;
@@ -48,7 +51,7 @@ export function FormLayout({
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={barHeight + SPACING.xl}
+        bottomOffset={barHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
       >
