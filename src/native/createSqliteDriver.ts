@@ -1,7 +1,7 @@
+import { Platform } from 'react-native';
 import SQLite, { type ResultSet } from 'react-native-sqlite-storage';
 import type { DatabaseConnection, DatabaseDriver, SqlValue } from '../services/DatabaseDriver';
 import { APP_DIRECTORY } from './paths';
-import { Platform } from 'react-native';
 
 type ErrorCallback = (error?: { message: string } | string) => void;
 
@@ -32,7 +32,7 @@ function callWithCallbacks<Result>(
 
 async function openConnection(path: string): Promise<DatabaseConnection> {
   const name = path.slice(path.lastIndexOf('/') + 1);
-  const database = (await callWithCallbacks((onSuccess, onError) =>
+  const database = (await callWithCallbacks<unknown>((onSuccess, onError) =>
     // iOS backs up 'Library', but not the default location. Android ignores the option.
     SQLite.openDatabase({ name, location: 'Library' }, onSuccess, onError),
   )) as CallbackDatabase;

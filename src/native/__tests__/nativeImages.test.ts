@@ -1,6 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { copyFile } from '@dr.pogodin/react-native-fs';
-import { PixelRatio, Platform, type View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { nativeImages } from '../nativeImages';
 
@@ -17,7 +17,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 
 function captureCard() {
-  return nativeImages.captureView({} as View, { width: 1080, height: 1350 }, '/cache/card.png');
+  return nativeImages.captureView(new View({}), { width: 1080, height: 1350 }, '/cache/card.png');
 }
 
 it('resizes from a URI, with quality as a percentage, no metadata and no upscaling', async () => {
