@@ -1,4 +1,4 @@
-import type { Plant, PlantSummary } from '../domain/plant';
+import { type Plant, type PlantSummary, sortPlantsByName } from '../domain/plant';
 import { normalizeText } from '../domain/text';
 import { insertRows, updateRow } from './rowStatements';
 import type { SqlExecutor } from './SqlExecutor';
@@ -38,9 +38,9 @@ export function findPlantSummary(executor: SqlExecutor, id: string): Promise<Pla
   return executor.selectFirstRow(`${SELECT_SUMMARIES_SQL} WHERE id = ?`, [id]);
 }
 
-/** In alphabetical order, ignoring case and accents. */
-export function listPlantSummaries(executor: SqlExecutor): Promise<PlantSummary[]> {
-  return executor.selectRows(`${SELECT_SUMMARIES_SQL} ORDER BY searchText`);
+/** Sorted by name. */
+export async function listPlantSummaries(executor: SqlExecutor): Promise<PlantSummary[]> {
+  return sortPlantsByName(await executor.selectRows<PlantSummary>(SELECT_SUMMARIES_SQL));
 }
 
 /** Counts the propagations whose parent is this plant, without later generations. */

@@ -151,7 +151,7 @@ describe.each<[string, Partial<ListCriteria>]>([
     return steps.map(({ detail }) => detail);
   }
 
-  it('reads a page in index order, without sorting or scanning photos', async () => {
+  it('reads a page in index order, without sorting', async () => {
     const steps = await explainQuery((executor) =>
       listPropagationPage(executor, criteria, TODAY, FIRST_PAGE),
     );

@@ -65,7 +65,6 @@ export const INITIAL_SCHEMA: readonly string[] = [
     createdAt TEXT NOT NULL,
     searchText TEXT NOT NULL
   )`,
-  `CREATE INDEX plantsBySearchText ON plants (searchText)`,
 
   `CREATE TABLE photos (
     id TEXT NOT NULL PRIMARY KEY,
