@@ -6,7 +6,7 @@ import { requireValue } from '../requireValue';
 import { advanceTime, flushUpdates } from '../userActions';
 
 /** Finds an element and returns the action on it, so that a benchmark can time the action alone. */
-type Step = (context: TestContext) => () => Promise<void>;
+export type Step = (context: TestContext) => () => Promise<void>;
 
 const DEBOUNCE_MILLISECONDS = 300;
 const ROW_HEIGHT = 100;
@@ -77,8 +77,6 @@ export const INTERACTIONS = {
   'Home: select one': [...SELECTION, pressElement(/, #\d+, /, 'checkbox')],
   'Home: select all': [...SELECTION, pressElement('Select all')],
   'Home: Changed water': [...HOME, pressElement(/^Changed water for/)],
-  'Home: Changed water, 6 pages loaded': [...SCROLLED_HOME, pressElement(/^Changed water for/)],
-  'Home: Changed all': [...HOME, pressElement('Changed all')],
   Detail: DETAIL,
   'Detail: Changed water': [...DETAIL, pressElement('Changed water now')],
   'Photo viewer': [...DETAIL, pressElement('View the latest photo')],
@@ -102,6 +100,12 @@ export const INTERACTIONS = {
   Settings: SETTINGS,
   Export: [...SETTINGS, pressElement('Export')],
   Backup: [...SETTINGS, pressElement(/^Back up or restore/)],
+};
+
+/** Their statement count grows with the number of rows that are loaded or written. */
+export const BULK_INTERACTIONS = {
+  'Home: Changed water, 6 pages loaded': [...SCROLLED_HOME, pressElement(/^Changed water for/)],
+  'Home: Changed all': [...HOME, pressElement('Changed all')],
 };
 
 /** Runs every step but the last, and returns the action of the last. */
