@@ -1,4 +1,4 @@
-import { isKeptByRestorePoint } from '../database/restorePointRepository';
+import { isPhotoReferenced } from '../database/restorePointRepository';
 import type { FileStorage } from '../services/FileStorage';
 import type { AppContext } from './AppContext';
 
@@ -16,7 +16,7 @@ export async function deletePhotoFiles(
 ): Promise<void> {
   for (const localUri of localUris) {
     try {
-      if (!(await isKeptByRestorePoint(database, localUri))) {
+      if (!(await isPhotoReferenced(database, localUri))) {
         await fileStorage.deletePath(getPhotoPath(fileStorage, localUri));
       }
     } catch (error) {

@@ -35,13 +35,13 @@ export function deleteRestorePointRows(executor: SqlExecutor): Promise<void> {
   return executor.executeStatement('DELETE FROM restorePoints');
 }
 
-export async function isKeptByRestorePoint(
-  executor: SqlExecutor,
-  localUri: string,
-): Promise<boolean> {
-  const row = await executor.selectFirstRow('SELECT 1 FROM restorePointPhotos WHERE localUri = ?', [
-    localUri,
-  ]);
+/** Whether the collection or any restore point needs this photo file. */
+export async function isPhotoReferenced(executor: SqlExecutor, localUri: string): Promise<boolean> {
+  const row = await executor.selectFirstRow(
+    `SELECT 1 FROM photos WHERE localUri = ?
+     UNION ALL SELECT 1 FROM restorePointPhotos WHERE localUri = ?`,
+    [localUri, localUri],
+  );
   return row !== null;
 }
 
