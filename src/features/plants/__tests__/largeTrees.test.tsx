@@ -33,6 +33,12 @@ it('shows no controls for a tree that fits', async () => {
   expect(screen.queryByLabelText('Zoom in')).not.toBeOnTheScreen();
 });
 
+it('shows controls for a tree that is wider than the screen', async () => {
+  await renderTree({ descendantCount: 4, childrenPerPlant: 4 });
+
+  expect(screen.getByLabelText('Move right')).toBeEnabled();
+});
+
 describe('500 nodes', () => {
   beforeEach(() => renderTree({ descendantCount: 499, childrenPerPlant: 3 }));
 

@@ -23,12 +23,12 @@ interface FamilyProps {
 }
 
 function EmptyFamily({ plant, parentPlant }: FamilyProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={[styles.summary, styles.emptyContent]}>
       <OriginLinks plant={plant} parentPlant={parentPlant} />
       <View style={styles.emptyTree}>
-        <RootNode plant={plant} style={calculateNodeSize(fontScale)} />
+        <RootNode plant={plant} style={calculateNodeSize(width, fontScale)} />
         <NoCuttingsMessage segment="tree" />
       </View>
     </ScrollView>

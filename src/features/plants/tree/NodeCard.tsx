@@ -42,11 +42,17 @@ export function NodeCard({ name, stateLabel, photoUri, illustration }: NodeCardP
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'center', padding: 6, borderRadius: RADIUS.tile },
+  card: {
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.tile,
+  },
+  // A name of two lines takes its second line from the picture's height.
   picture: {
+    flex: 1,
     alignSelf: 'center',
-    width: 56,
-    height: 56,
+    aspectRatio: 1,
     marginBottom: SPACING.xs,
     borderRadius: RADIUS.round,
   },

@@ -11,10 +11,6 @@ import { RootNode } from './RootNode';
 import { TREE_CONTROLS_CLEARANCE, TreeControls } from './TreeControls';
 import { useTreeLayout } from './useTreeLayout';
 import { useTreeViewport } from './useTreeViewport';
-import { getFittedScale } from './viewport';
-
-/** A tree that fits at this scale needs no controls. */
-const MIN_LEGIBLE_SCALE = 0.9;
 
 interface TreeCanvasProps extends Size {
   plant: PlantSummary;
@@ -25,8 +21,7 @@ interface TreeCanvasProps extends Size {
 export function TreeCanvas({ plant, tree, width, height }: TreeCanvasProps): ReactNode {
   const { layout, isCollapsible, lastToggledNode, toggleNode } = useTreeLayout(tree);
   const { rootFrame, bounds: contentBounds } = layout;
-  const hasControls =
-    isCollapsible || getFittedScale({ width, height, contentBounds }) < MIN_LEGIBLE_SCALE;
+  const hasControls = isCollapsible || contentBounds.width > width || contentBounds.height > height;
   const viewport = useMemo(
     () => ({
       width,
@@ -36,12 +31,7 @@ export function TreeCanvas({ plant, tree, width, height }: TreeCanvasProps): Rea
     [width, height, hasControls, contentBounds],
   );
   const { gesture, isDragging, contentStyle, mountedRegion, availableSteps, runStep, resetView } =
-    useTreeViewport({
-      viewport,
-      rootFrame,
-      focusedFrame: lastToggledNode?.frame,
-      keepsContentFitted: !hasControls,
-    });
+    useTreeViewport({ viewport, rootFrame, focusedFrame: lastToggledNode?.frame });
   const segments = layout.segments.filter(({ frame }) => hasOverlap(frame, mountedRegion));
   const nodes = layout.nodes.filter(({ frame }) => hasOverlap(frame, mountedRegion));
 

@@ -8,7 +8,7 @@ import { Touchable } from '../../../shared/ui/Touchable';
 import { STEP_ACTIONS, type StepAction } from './viewport';
 
 /** The height at the bottom of the tree that the controls cover. */
-export const TREE_CONTROLS_CLEARANCE = MIN_TARGET_SIZE + SPACING.lg;
+export const TREE_CONTROLS_CLEARANCE = MIN_TARGET_SIZE + SPACING.xl;
 
 const STEP_ICONS: Record<StepAction, IconName> = {
   panLeft: 'chevron-left',

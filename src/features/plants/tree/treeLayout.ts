@@ -4,8 +4,12 @@ import { SPACING } from '../../../shared/theme/tokens';
 import { buildEdgeSegments, type EdgeSegment } from './edgeSegments';
 import { calculateBounds, getCenterX, type Rectangle, type Size } from './geometry';
 
-const SIBLING_GAP = 16;
-const GENERATION_GAP = 56;
+const TREE_PADDING = SPACING.sm;
+const SIBLING_GAP = SPACING.sm;
+const GENERATION_GAP = 44;
+const MAX_NODE_WIDTH = 114;
+/** The picture and the padding keep their height when the text grows. */
+const NODE_HEIGHTS = { picture: 62, text: 48 };
 export const MAX_NODE_FONT_SCALE = 2;
 
 export interface TreeNode {
@@ -37,10 +41,14 @@ interface TreeLayoutOptions {
 /** The root plant's datum is null. */
 type PointNode = HierarchyPointNode<Descendant | null>;
 
-/** A node has room for its picture and three lines of text. */
-export function calculateNodeSize(fontScale: number): Size {
+/** At the default text size, three siblings fit across the window. */
+export function calculateNodeSize(windowWidth: number, fontScale: number): Size {
+  const columnWidth = (windowWidth - 2 * TREE_PADDING - 2 * SIBLING_GAP) / 3;
   const textScale = Math.min(Math.max(fontScale, 1), MAX_NODE_FONT_SCALE);
-  return { width: Math.round(108 * textScale), height: Math.round(74 + 48 * textScale) };
+  return {
+    width: Math.floor(Math.min(columnWidth, MAX_NODE_WIDTH) * textScale),
+    height: Math.ceil(NODE_HEIGHTS.picture + NODE_HEIGHTS.text * textScale),
+  };
 }
 
 /**
@@ -123,6 +131,6 @@ export function calculateTreeLayout(tree: FamilyTree, options: TreeLayoutOptions
     rootFrame: getFrame(root),
     nodes,
     segments,
-    bounds: calculateBounds(corners, SPACING.lg),
+    bounds: calculateBounds(corners, TREE_PADDING),
   };
 }

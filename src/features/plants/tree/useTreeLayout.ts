@@ -19,7 +19,7 @@ interface CollapsibleTreeLayout {
 }
 
 export function useTreeLayout(tree: FamilyTree): CollapsibleTreeLayout {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const defaultExpandedIds = useMemo(
     () => new Set(listIdsToExpand(tree, tree.rootPlantId, MAX_REVEALED_COUNTS.initial)),
     [tree],
@@ -30,11 +30,11 @@ export function useTreeLayout(tree: FamilyTree): CollapsibleTreeLayout {
   const layout = useMemo(
     () =>
       calculateTreeLayout(tree, {
-        nodeSize: calculateNodeSize(fontScale),
+        nodeSize: calculateNodeSize(width, fontScale),
         isExpanded: (id) => expansionOverrides[id] ?? defaultExpandedIds.has(id),
         anchor: lastToggledNode,
       }),
-    [tree, fontScale, expansionOverrides, defaultExpandedIds, lastToggledNode],
+    [tree, width, fontScale, expansionOverrides, defaultExpandedIds, lastToggledNode],
   );
 
   const toggleNode = useCallback(

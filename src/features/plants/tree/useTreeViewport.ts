@@ -28,8 +28,6 @@ interface TreeViewportOptions {
   rootFrame: Rectangle;
   /** The view moves to this frame whenever it changes. */
   focusedFrame: Rectangle | undefined;
-  /** Fits the content again whenever it or the viewport changes. */
-  keepsContentFitted: boolean;
 }
 
 interface TreeViewport extends ViewportState, TreeGestures {
@@ -50,7 +48,6 @@ export function useTreeViewport({
   viewport,
   rootFrame,
   focusedFrame,
-  keepsContentFitted,
 }: TreeViewportOptions): TreeViewport {
   const initialTransform = getInitialTransform(viewport, rootFrame);
   const sharedTransform = useSharedTransform(initialTransform);
@@ -69,9 +66,7 @@ export function useTreeViewport({
   );
 
   const keepContentInView = useEffectEvent(() =>
-    animateTransform(
-      keepsContentFitted ? initialTransform : clampTransform(viewport, getTransform()),
-    ),
+    animateTransform(clampTransform(viewport, getTransform())),
   );
   useEffect(() => keepContentInView(), [viewport]);
 

@@ -5,10 +5,8 @@ import { getCenterX, type Point, type Rectangle, type Size } from './geometry';
 // stands above its callers.
 
 /** At this scale a node is still a 44-point target. */
-const MIN_SCALE = 0.45;
+const MIN_SCALE = 0.5;
 const MAX_SCALE = 1.5;
-/** The initial view shrinks a tree to fit, but not below this scale. */
-const MIN_FITTED_SCALE = 0.7;
 const ZOOM_STEP = 1.5;
 /** The part of the viewport's width or height that a button pans by. */
 const PAN_STEP = 0.6;
@@ -121,18 +119,6 @@ export function getMountedRegion({ width, height }: Size, { x, y, scale }: Trans
   };
 }
 
-/** The largest scale, up to 1, at which the whole content is visible. */
-export function getFittedScale({ width, height, contentBounds }: Viewport): number {
-  return Math.min(1, width / contentBounds.width, height / contentBounds.height);
-}
-
-/** Fits the whole content if it can, or else its width, or else centres the root at full size. */
-export function getInitialTransform(viewport: Viewport, rootFrame: Rectangle): Transform {
-  const fittedScales = [viewport, { ...viewport, height: Infinity }].map(getFittedScale);
-  const scale = fittedScales.find((fittedScale) => fittedScale >= MIN_FITTED_SCALE) ?? 1;
-  return centerOnFrame(viewport, rootFrame, scale);
-}
-
 /** Puts `frame` above the middle of the viewport, which leaves room for its children. */
 export function centerOnFrame(viewport: Viewport, frame: Rectangle, scale: number): Transform {
   return clampTransform(viewport, {
@@ -140,4 +126,9 @@ export function centerOnFrame(viewport: Viewport, frame: Rectangle, scale: numbe
     y: (viewport.height - frame.height * scale) / 4 - frame.top * scale,
     scale,
   });
+}
+
+/** The scale is 1 whatever the size of the tree, because the nodes already have the smallest text. */
+export function getInitialTransform(viewport: Viewport, rootFrame: Rectangle): Transform {
+  return centerOnFrame(viewport, rootFrame, 1);
 }

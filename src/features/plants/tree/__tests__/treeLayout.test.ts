@@ -3,7 +3,7 @@ import { buildFamilyTree } from '../../../../domain/familyTree';
 import { hasOverlap } from '../geometry';
 import { calculateNodeSize, calculateTreeLayout, type TreeLayout } from '../treeLayout';
 
-const FULLY_EXPANDED = { nodeSize: calculateNodeSize(1), isExpanded: () => true };
+const FULLY_EXPANDED = { nodeSize: calculateNodeSize(390, 1), isExpanded: () => true };
 
 function findNode({ nodes }: TreeLayout, id: string) {
   return nodes.find((node) => node.descendant.id === id);
@@ -34,13 +34,15 @@ it('puts each generation in its own row', () => {
   const layout = calculateTreeLayout(buildNumberedTree(3, 2), FULLY_EXPANDED);
 
   expect(layout.rootFrame.top).toBe(0);
-  expect(['1', '2', '3'].map((id) => findNode(layout, id)?.frame.top)).toEqual([178, 178, 356]);
+  expect(['1', '2', '3'].map((id) => findNode(layout, id)?.frame.top)).toEqual([154, 154, 308]);
 });
 
-it('fits three siblings in a width of 390', () => {
-  const { bounds } = calculateTreeLayout(buildNumberedTree(3, 3), FULLY_EXPANDED);
+it.each([320, 360, 390, 411.4])('fits three siblings in a window %d wide', (windowWidth) => {
+  const options = { ...FULLY_EXPANDED, nodeSize: calculateNodeSize(windowWidth, 1) };
 
-  expect(bounds.width).toBeLessThanOrEqual(390);
+  const { bounds } = calculateTreeLayout(buildNumberedTree(3, 3), options);
+
+  expect(bounds.width).toBeLessThanOrEqual(windowWidth);
 });
 
 it('puts a sibling with children between the growing and the failed siblings', () => {

@@ -19,18 +19,15 @@ function buildViewport(contentWidth: number, contentHeight: number) {
   return { width: 400, height: 500, contentBounds };
 }
 
-describe('getInitialTransform', () => {
-  it.each([
-    { content: 'small', width: 200, height: 200, scale: 1 },
-    { content: 'slightly too tall', width: 200, height: 625, scale: 0.8 },
-    { content: 'slightly too wide and very tall', width: 500, height: 5000, scale: 0.8 },
-    { content: 'very large', width: 5000, height: 5000, scale: 1 },
-  ])('shows $content content from its root at scale $scale', ({ width, height, scale }) => {
-    const transform = getInitialTransform(buildViewport(width, height), ROOT_FRAME);
+it.each([
+  { width: 200, height: 200 },
+  { width: 420, height: 520 },
+  { width: 5000, height: 5000 },
+])('shows content of $width × $height from its root at full size', ({ width, height }) => {
+  const transform = getInitialTransform(buildViewport(width, height), ROOT_FRAME);
 
-    expect(transform).toMatchObject({ x: 200, scale });
-    expect(transform.y).toBeCloseTo(0);
-  });
+  expect(transform).toMatchObject({ x: 200, scale: 1 });
+  expect(transform.y).toBeCloseTo(0);
 });
 
 describe('with content of 2000 × 2000', () => {
@@ -54,7 +51,7 @@ describe('with content of 2000 × 2000', () => {
   });
 
   it.each([
-    { factor: 0.01, scale: 0.45 },
+    { factor: 0.01, scale: 0.5 },
     { factor: 100, scale: 1.5 },
   ])('limits a zoom by $factor to scale $scale', ({ factor, scale }) => {
     expect(applyZoom(viewport, transform, factor, { x: 0, y: 0 }).scale).toBe(scale);
