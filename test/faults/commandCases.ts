@@ -123,15 +123,19 @@ export const PHOTO_COMMAND_CASES: Record<string, PhotoCommandCase> = {
     return (await addPhotos(context, { propagationId, photos })).failureMessages.length > 0;
   },
   async createPlant(context, _records, pickedPhoto) {
-    return (await createPlant(context, { ...plantFields, pickedPhoto })).hasPhotoFailed;
+    return (
+      (await createPlant(context, { ...plantFields, pickedPhoto })).photoFailureMessage !== null
+    );
   },
   async editPlant(context, _records, pickedPhoto) {
     return (
-      await editPlant(context, {
-        ...plantFields,
-        plantId: 'child',
-        pickedPhoto: pickedPhoto ?? undefined,
-      })
-    ).hasPhotoFailed;
+      (
+        await editPlant(context, {
+          ...plantFields,
+          plantId: 'child',
+          pickedPhoto: pickedPhoto ?? undefined,
+        })
+      ).photoFailureMessage !== null
+    );
   },
 };

@@ -7,7 +7,6 @@ import {
 import type { Photo } from '../../domain/photo';
 import type { Plant } from '../../domain/plant';
 import { t } from '../../i18n/i18n';
-import type { PickedPhoto } from '../../services/PhotoPicker';
 import type { AppContext } from '../AppContext';
 import { createId } from '../createId';
 import { getCurrentTimestamp } from '../currentTime';
@@ -15,14 +14,14 @@ import { convertEmptyToNull, parseInput } from '../inputSchemas';
 import { deletePhotoFiles } from '../photoFiles';
 import { storePickedPhoto } from '../photos/photoStorage';
 import { recordUnexpectedError } from '../recordUnexpectedError';
-import { UserFacingError } from '../UserFacingError';
+import { getUserMessage, UserFacingError } from '../UserFacingError';
 import { type PlantFields, plantFieldsSchema } from './plantFields';
 import { attachPhoto, commitPlantWrite } from './plantPhoto';
 
 export interface SavePlantResult {
   plant: Plant;
-  /** `pickedPhoto` could not be stored. Everything else was saved. */
-  hasPhotoFailed: boolean;
+  /** Why `pickedPhoto` could not be stored, for the user. Everything else was saved. */
+  photoFailureMessage: string | null;
 }
 
 function parsePlantFields(input: PlantFields): Pick<Plant, 'name' | 'species' | 'speciesKey'> {
@@ -30,17 +29,21 @@ function parsePlantFields(input: PlantFields): Pick<Plant, 'name' | 'species' | 
   return { name, species: convertEmptyToNull(species), speciesKey };
 }
 
-/** Resolves with null on failure, so that the plant is still saved. */
+/** Never rejects, so that the plant is saved without its photo. */
 async function tryStorePhoto(
   context: AppContext,
-  pickedPhoto: PickedPhoto,
+  pickedPhoto: PlantFields['pickedPhoto'],
   plantId: string,
-): Promise<Photo | null> {
+): Promise<{ photo: Photo | null; photoFailureMessage: string | null }> {
   try {
-    return await storePickedPhoto(context, pickedPhoto, { plantId });
+    const photo = pickedPhoto ? await storePickedPhoto(context, pickedPhoto, { plantId }) : null;
+    return { photo, photoFailureMessage: null };
   } catch (error) {
     recordUnexpectedError(context, error);
-    return null;
+    return {
+      photo: null,
+      photoFailureMessage: getUserMessage(error, t('photos.errors.saveFailed')),
+    };
   }
 }
 
@@ -48,7 +51,6 @@ export async function createPlant(
   context: AppContext,
   input: PlantFields,
 ): Promise<SavePlantResult> {
-  const { pickedPhoto = null } = input;
   const newPlant: Plant = {
     id: createId(),
     ...parsePlantFields(input),
@@ -56,13 +58,17 @@ export async function createPlant(
     originPropagationId: null,
     createdAt: getCurrentTimestamp(context.clock),
   };
-  const photo = pickedPhoto && (await tryStorePhoto(context, pickedPhoto, newPlant.id));
+  const { photo, photoFailureMessage } = await tryStorePhoto(
+    context,
+    input.pickedPhoto,
+    newPlant.id,
+  );
 
   const plant = await commitPlantWrite(context, photo, async (transaction) => {
     await insertPlants(transaction, [newPlant]);
     return attachPhoto(transaction, newPlant, photo);
   });
-  return { plant, hasPhotoFailed: pickedPhoto !== null && photo === null };
+  return { plant, photoFailureMessage };
 }
 
 /** The stored photo remains when its replacement cannot be stored. */
@@ -70,10 +76,10 @@ export async function editPlant(
   context: AppContext,
   input: PlantFields & { plantId: string },
 ): Promise<SavePlantResult> {
-  const { plantId, pickedPhoto = null } = input;
+  const { plantId, pickedPhoto } = input;
   const fields = parsePlantFields(input);
-  const photo = pickedPhoto && (await tryStorePhoto(context, pickedPhoto, plantId));
-  const keepsStoredPhoto = photo === null && input.pickedPhoto !== null;
+  const { photo, photoFailureMessage } = await tryStorePhoto(context, pickedPhoto, plantId);
+  const keepsStoredPhoto = photo === null && pickedPhoto !== null;
 
   let obsoletePhotoUris: string[] = [];
   const plant = await commitPlantWrite(context, photo, async (transaction) => {
@@ -89,5 +95,5 @@ export async function editPlant(
     return attachPhoto(transaction, updated, photo);
   });
   await deletePhotoFiles(context, obsoletePhotoUris);
-  return { plant, hasPhotoFailed: pickedPhoto !== null && photo === null };
+  return { plant, photoFailureMessage };
 }

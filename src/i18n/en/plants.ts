@@ -26,8 +26,6 @@ export const plants = {
     name: 'Name',
     namePlaceholder: 'Such as Hall pothos',
     save: 'Save plant',
-    photoNotSaved:
-      'The plant is saved, but the new photo couldn’t be. Edit the plant to try again.',
   },
   parent: {
     label: 'Parent plant',

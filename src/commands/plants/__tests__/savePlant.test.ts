@@ -49,9 +49,9 @@ describe('createPlant', () => {
   it('saves the plant when the photo is unreadable', async () => {
     const pickedPhoto = context.photoPicker.createPickedPhoto({ isUnreadable: true });
 
-    const { hasPhotoFailed } = await createPlant(context, { ...FIELDS, pickedPhoto });
+    const { photoFailureMessage } = await createPlant(context, { ...FIELDS, pickedPhoto });
 
-    expect(hasPhotoFailed).toBe(true);
+    expect(photoFailureMessage).toContain('couldn’t be read');
     expect(await listPlantSummaries(context.database)).toMatchObject([{ photoUri: null }]);
   });
 });

@@ -44,12 +44,14 @@ describe('New plant', () => {
     expect(screen.getByTestId('stored-photo', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it('says when the plant was saved without its photo', async () => {
+  it('says why the plant was saved without its photo', async () => {
     context.photoPicker.selection = [{ isUnreadable: true }];
 
     await saveWithPhoto();
 
-    expect(screen.getByText(/^The plant is saved, but the new photo/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Saved without the photo\. A photo couldn’t be read/),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the input after a failed save', async () => {

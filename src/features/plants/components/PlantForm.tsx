@@ -48,8 +48,8 @@ export function PlantForm({ plant, command, onSaved }: PlantFormProps): ReactNod
 
   function showSaved(result: SavePlantResult): void {
     onSaved(result.plant);
-    if (result.hasPhotoFailed) {
-      showSnackbar(t('plants.form.photoNotSaved'));
+    if (result.photoFailureMessage !== null) {
+      showSnackbar(t('form.savedWithoutPhoto', { reason: result.photoFailureMessage }));
     }
   }
 
