@@ -139,6 +139,29 @@ it('returns to a grid without the deleted plant', async () => {
   expect(screen.queryByText('Plant A')).not.toBeOnTheScreen();
 });
 
+it('closes one page for a double tap on Delete', async () => {
+  await renderPlantPage(context, 'Plant A');
+  await openPlant('Plant B');
+  await requestDeletion();
+  const button = screen.getByRole('button', { name: 'Delete' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+
+  expect(getHeading('Plant A')).toBeOnTheScreen();
+});
+
+it('explains a failed deletion', async () => {
+  await renderPlantPage(context, 'Plant A');
+  await requestDeletion();
+  jest.spyOn(context.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+  await pressButton('Delete');
+
+  expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+});
+
 it('says that the plant is gone on an earlier page of a deleted plant', async () => {
   await renderPlantPage(context, 'Plant A');
   await openPlant('Plant B');

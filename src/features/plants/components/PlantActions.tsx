@@ -22,13 +22,11 @@ export function PlantActions({ plant }: { plant: PlantSummary }): ReactNode {
   }
 
   function confirmDeletion(): void {
-    setOverlay(null);
-    deletion.run(plant.id, {
-      onSuccess: () => {
-        navigation.goBack();
-        showSnackbar(t('plants.deletion.done'));
-      },
-    });
+    // The page closes first, or it would flash the deleted-plant state. A second tap finds it closed.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      deletion.run(plant.id, { onSuccess: () => showSnackbar(t('plants.deletion.done')) });
+    }
   }
 
   return (
