@@ -3,6 +3,7 @@ import { openPhotoTimeline } from '../../../../test/openPhotoTimeline';
 import { flushUpdates, pressButton, pressByRole, pressTab } from '../../../../test/userActions';
 import { deletePropagations } from '../../../commands/propagations/deletePropagations';
 import { movePropagation } from '../../../commands/propagations/methodChanges';
+import { undoStage } from '../../../commands/propagations/undoStage';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import type { Photo } from '../../../domain/photo';
 
@@ -143,7 +144,16 @@ it('returns to Detail on Cancel', async () => {
   expect(screen.getByRole('button', { name: 'Advance stage' })).toBeOnTheScreen();
 });
 
-it('says so when the propagation has been deleted', async () => {
+it('shows "No roots yet" after the advance to Rooting is undone', async () => {
+  const { context, propagationId } = await openRootReveal([], '2027-04-20');
+
+  await act(() => undoStage(context, { propagationId, expectedStage: 'rooting' }));
+  await flushUpdates();
+
+  expect(screen.getByText('No roots yet')).toBeOnTheScreen();
+});
+
+it('shows the deleted-record state after the propagation is deleted', async () => {
   const { context, propagationId } = await openRootReveal([]);
 
   await act(() => deletePropagations(context, [propagationId]));

@@ -1,27 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/photo';
-import { FIXED_COLORS } from '../../../shared/theme/colors';
+import { SPACING } from '../../../shared/theme/tokens';
 import { Picture, usePhotoSource } from '../../../shared/ui/Picture';
 import type { Rooting } from '../hooks/useRevealData';
-
-const CARD_COLOR = FIXED_COLORS.pictureBackground;
-/** The opacity eases in and out; a linear fade has a visible edge on a bright photo. */
-const FADE_COLORS = [
-  `${CARD_COLOR}00`,
-  `${CARD_COLOR}2A`,
-  `${CARD_COLOR}88`,
-  `${CARD_COLOR}DD`,
-  CARD_COLOR,
-] as const;
+import { SUMMARY_OVERLAP } from './CardSummary';
 
 interface CardPictureProps {
   rooting: Rooting;
   photo?: Photo;
   /** Called when the photo has loaded or failed. */
   onSettled?: () => void;
-  /** Centred over the bottom edge. */
+  /** Centred above the summary. */
   children?: ReactNode;
 }
 
@@ -55,16 +45,17 @@ export function CardPicture({ rooting, photo, onSettled, children }: CardPicture
           illustrationStyle={styles.illustration}
         />
       )}
-      <LinearGradient colors={FADE_COLORS} style={styles.fade}>
-        {children}
-      </LinearGradient>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end' },
-  illustration: { top: '8%', bottom: '5%' },
-  // The overlap hides the photo's edge when the card is scaled to a fractional size.
-  fade: { alignItems: 'center', justifyContent: 'center', height: 52, marginBottom: -1 },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: SUMMARY_OVERLAP + SPACING.sm,
+  },
+  illustration: { top: '8%', bottom: SUMMARY_OVERLAP + SPACING.md },
 });

@@ -5,10 +5,16 @@ import { RADIUS, SPACING } from '../../../shared/theme/tokens';
 import { AppText } from '../../../shared/ui/AppText';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
 
+interface CardTagProps {
+  label: string;
+  icon?: IconName;
+  isOnPicture?: boolean;
+}
+
 /** Unlike a `Badge`, it ignores the theme and the system font scale. */
-export function CardTag({ label, icon }: { label: string; icon?: IconName }): ReactNode {
+export function CardTag({ label, icon, isOnPicture = false }: CardTagProps): ReactNode {
   return (
-    <View style={styles.tag}>
+    <View style={[styles.tag, isOnPicture && styles.onPicture]}>
       {icon && <Icon name={icon} size={14} color="accentOnPicture" />}
       <AppText variant="badge" color="onPicture" allowFontScaling={false}>
         {label}
@@ -24,9 +30,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     height: 26,
     paddingHorizontal: 10,
-    borderWidth: 1,
-    borderColor: DARK_COLORS.card[0],
     borderRadius: RADIUS.round,
-    backgroundColor: FIXED_COLORS.pictureBackground,
+    backgroundColor: DARK_COLORS.fill,
   },
+  onPicture: { backgroundColor: FIXED_COLORS.scrim },
 });

@@ -6,7 +6,7 @@ import type { PhotoHistory } from '../../../shared/photos/usePhotoHistory';
 import { SPACING } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/Button';
 
-const THUMBNAIL_WIDTH = 62;
+const THUMBNAIL_WIDTH = 66;
 
 interface PhotoStripProps extends PhotoHistory {
   selectedPhotoId: string | undefined;

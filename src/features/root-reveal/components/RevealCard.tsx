@@ -1,14 +1,13 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/photo';
 import { describeDay } from '../../../shared/photos/describeDay';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
-import { SPACING } from '../../../shared/theme/tokens';
 import type { Rooting } from '../hooks/useRevealData';
 import { CardPicture } from './CardPicture';
 import { CardSummary } from './CardSummary';
 import { CardTag } from './CardTag';
+import { CardWordmark } from './CardWordmark';
 
 /** One layout size on every phone, so that everyone shares the same card. */
 export const CARD_SIZE = { width: 360, height: 450 };
@@ -23,7 +22,6 @@ interface RevealCardProps {
 }
 
 export function RevealCard({ ref, rooting, photos, onReadyChange }: RevealCardProps): ReactNode {
-  const { t } = useTranslation();
   const [settledIds, setSettledIds] = useState<string[]>([]);
   const isReady = photos.every(({ id }) => settledIds.includes(id));
   useEffect(() => onReadyChange(isReady), [isReady, onReadyChange]);
@@ -44,15 +42,13 @@ export function RevealCard({ ref, rooting, photos, onReadyChange }: RevealCardPr
             onSettled={() => markSettled(photo.id)}
           >
             {photos.length > 1 && (
-              <CardTag label={describeDay(photo.takenDate, rooting.startDate)} />
+              <CardTag isOnPicture label={describeDay(photo.takenDate, rooting.startDate)} />
             )}
           </CardPicture>
         ))}
       </View>
       <CardSummary {...rooting} />
-      <View style={styles.wordmark}>
-        <CardTag icon="sprout" label={t('common.appName')} />
-      </View>
+      <CardWordmark />
     </View>
   );
 }
@@ -61,5 +57,4 @@ const styles = StyleSheet.create({
   card: { ...CARD_SIZE, backgroundColor: FIXED_COLORS.pictureBackground },
   // The text is below the pictures and not over them, because roots are at the bottom of a photo.
   pictures: { flex: 1, flexDirection: 'row', gap: 2 },
-  wordmark: { position: 'absolute', top: SPACING.lg, left: SPACING.lg },
 });

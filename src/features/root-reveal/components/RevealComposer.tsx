@@ -98,7 +98,7 @@ export function RevealComposer({
 
 const styles = StyleSheet.create({
   // One height for both layouts keeps the card still when the layout changes.
-  photoChoice: { justifyContent: 'center', minHeight: 80, marginBottom: SPACING.md },
+  photoChoice: { justifyContent: 'center', minHeight: 84, marginBottom: SPACING.sm },
   pairPicker: { paddingHorizontal: SPACING.lg },
   cancel: { minWidth: '33%' },
   share: { flex: 1 },
