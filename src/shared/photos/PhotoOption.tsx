@@ -45,7 +45,6 @@ export function PhotoOption({
       </View>
       <AppText
         variant={isSelected ? 'badge' : 'caption'}
-        numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         isCentered
       >

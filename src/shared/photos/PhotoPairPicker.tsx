@@ -1,5 +1,4 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Photo } from '../../domain/photo';
@@ -8,17 +7,12 @@ import { createThemedStyles } from '../theme/theme';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Sheet } from '../ui/overlays/Sheet';
 import { Picture } from '../ui/Picture';
 import { Touchable } from '../ui/Touchable';
 import { describeDay } from './describeDay';
-import { PhotoOption } from './PhotoOption';
+import { PhotoGridSheet } from './PhotoGridSheet';
 import type { PhotoHistory } from './usePhotoHistory';
 import type { PhotoPair } from './usePhotoPair';
-
-const COLUMN_COUNT = 3;
-/** Up to this many photos, the sheet is only as tall as its grid. */
-const MAX_UNVIRTUALIZED_COUNT = 9;
 
 interface PhotoPairPickerProps extends PhotoHistory {
   pair: PhotoPair;
@@ -38,25 +32,10 @@ function SidePicker({
   const otherPhoto = side === 'before' ? pair.after : pair.before;
   const label = t(`photos.pair.${side}.label`);
   const day = describeDay(photo.takenDate, propagation.startDate);
-  const isVirtualized = photos.length > MAX_UNVIRTUALIZED_COUNT;
 
   function selectPhoto(newPhoto: Photo): void {
     setIsPicking(false);
     pair.selectPhotos(newPhoto, otherPhoto);
-  }
-
-  function renderOption({ item }: { item: Photo }): ReactElement {
-    return (
-      <PhotoOption
-        key={item.id}
-        photo={item}
-        propagation={propagation}
-        width={`${100 / COLUMN_COUNT}%`}
-        isSelected={item.id === photo.id}
-        isDisabled={item.id === otherPhoto.id}
-        onPress={() => selectPhoto(item)}
-      />
-    );
   }
 
   return (
@@ -82,23 +61,15 @@ function SidePicker({
         <Icon name="chevron-down" size={16} />
       </Touchable>
       {isPicking && (
-        <Sheet
+        <PhotoGridSheet
           title={t(`photos.pair.${side}.choose`)}
-          hasOwnList={isVirtualized}
+          propagation={propagation}
+          photos={photos}
+          selectedPhotoId={photo.id}
+          disabledPhotoId={otherPhoto.id}
+          onSelect={selectPhoto}
           onClose={() => setIsPicking(false)}
-        >
-          {isVirtualized ? (
-            <BottomSheetFlatList
-              data={photos}
-              numColumns={COLUMN_COUNT}
-              windowSize={3}
-              renderItem={renderOption}
-              contentContainerStyle={styles.list}
-            />
-          ) : (
-            <View style={styles.grid}>{photos.map((item) => renderOption({ item }))}</View>
-          )}
-        </Sheet>
+        />
       )}
     </>
   );
@@ -127,6 +98,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   thumbnail: { width: 40, height: 40, borderRadius: 10 },
   text: { flex: 1, marginLeft: SPACING.sm },
-  list: { gap: SPACING.sm, paddingBottom: SPACING.lg },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
 }));

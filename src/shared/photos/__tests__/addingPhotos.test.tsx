@@ -71,7 +71,7 @@ describe('on Detail', () => {
     expect(context.device.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('points to the library when the camera is unavailable', async () => {
+  it('suggests the library when the camera is unavailable', async () => {
     const { context } = await openPhotoTimeline([]);
     context.photoPicker.selection = 'unavailable';
 
@@ -89,7 +89,7 @@ describe('on Detail', () => {
     expect(screen.getByText(/^Your photo library didn’t open/)).toBeOnTheScreen();
   });
 
-  it('limits the selection to the remaining room', async () => {
+  it('sets selectionLimit to the number of photos that can still be added', async () => {
     const { context } = await openPhotoTimeline([0, 1, 2]);
     const pickPhotos = jest.spyOn(context.photoPicker, 'pickPhotos');
 
