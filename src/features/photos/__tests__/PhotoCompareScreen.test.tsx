@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openPhotoTimeline } from '../../../../test/openPhotoTimeline';
+import { requireValue } from '../../../../test/requireValue';
 import { flushUpdates, pressButton, pressByRole } from '../../../../test/userActions';
 import { deletePhoto } from '../../../commands/photos/deletePhoto';
 import { deletePropagations } from '../../../commands/propagations/deletePropagations';
-import type { Photo } from '../../../domain/photo';
 
 async function openCompare(photoDays: number[]) {
   const timeline = await openPhotoTimeline(photoDays);
@@ -66,13 +66,13 @@ it.each([
 it('asks for another photo when only one remains', async () => {
   const { context, photos } = await openCompare([0, 5]);
 
-  await act(() => deletePhoto(context, photos[0] as Photo));
+  await act(() => deletePhoto(context, requireValue(photos[0])));
   await flushUpdates();
 
   expect(screen.getByText('It takes two photos')).toBeOnTheScreen();
 });
 
-it('says so when the propagation has been deleted', async () => {
+it('shows the deleted-record state after the propagation is deleted', async () => {
   const { context, propagationId } = await openCompare([0, 5]);
 
   await act(() => deletePropagations(context, [propagationId]));

@@ -73,7 +73,7 @@ it('shows a placeholder for a missing file', async () => {
   expect(screen.getByText('Photo missing')).toBeOnTheScreen();
 });
 
-it('says so when the propagation has been deleted', async () => {
+it('shows the deleted-record state after the propagation is deleted', async () => {
   const { context, propagationId } = await openViewer([5], 5);
 
   await act(() => deletePropagations(context, [propagationId]));
