@@ -32,3 +32,7 @@ export const DEFAULT_LIST_CRITERIA: ListCriteria = {
 export function countActiveFilters({ stages, methods, locations }: ListFilters): number {
   return stages.length + methods.length + locations.length;
 }
+
+export function hasSearchOrFilters({ filters, searchQuery }: ListCriteria): boolean {
+  return searchQuery.trim() !== '' || countActiveFilters(filters) > 0;
+}

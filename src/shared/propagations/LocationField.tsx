@@ -13,7 +13,6 @@ interface LocationFieldProps {
   value: string;
   onChange: (location: string) => void;
   error?: string;
-  hint?: string;
   ref?: Ref<TextInput>;
 }
 

@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { PropagationWithPhoto } from '../../database/propagationRepository';
-import { calculateAgeInDays } from '../../domain/propagation';
+import { calculateAgeInDays, type Propagation } from '../../domain/propagation';
 import { useCurrentDate } from '../hooks/useCurrentDate';
 import { METHOD_COLORS } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -29,6 +30,24 @@ interface PropagationCardProps {
   action?: ReactNode;
 }
 
+type BadgeProps = ComponentProps<typeof Badge>;
+
+/** The stage, and then how the propagation ended. */
+function listStateBadges(
+  t: TFunction,
+  { stage, outcome, transferredDate }: Propagation,
+): BadgeProps[] {
+  const stageTone = outcome === 'succeeded' ? 'accent' : 'neutral';
+  const badges: BadgeProps[] = [{ label: t(`propagation.stages.${stage}`), tone: stageTone }];
+  if (outcome === 'failed') {
+    badges.push({ label: t('propagation.failed'), icon: 'leaf-off' });
+  }
+  if (transferredDate) {
+    badges.push({ label: t('propagation.transferred'), icon: 'gift-outline' });
+  }
+  return badges;
+}
+
 export function PropagationCard({
   propagation,
   onPress,
@@ -41,7 +60,8 @@ export function PropagationCard({
   const today = useCurrentDate();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_SQUARE_THUMBNAIL;
-  const { nickname, species, method, stage, nextWaterDue } = propagation;
+  const detailLineCount = fontScale > COMPACT_MAX_FONT_SCALE ? 2 : 1;
+  const { nickname, species, method, nextWaterDue } = propagation;
   const hasFailed = propagation.outcome === 'failed';
   const jarLabel = t('common.jarNumber', { jarNumber: propagation.jarNumber });
   const summary = [
@@ -49,12 +69,11 @@ export function PropagationCard({
     t('common.dayNumber', { day: calculateAgeInDays(propagation, today) }),
     propagation.location,
   ].filter((part) => part !== null);
-  const stateLabels = [
-    t(`propagation.stages.${stage}`),
-    hasFailed ? t('propagation.failed') : null,
-    propagation.transferredDate && t('propagation.transferred'),
-  ].filter((label) => label !== null);
-  const dueLabels = nextWaterDue ? [describeWaterDue(nextWaterDue, today).label] : [];
+  const stateBadges = listStateBadges(t, propagation);
+  const badgeLabels = [
+    ...stateBadges.map(({ label }) => label),
+    ...(nextWaterDue ? [describeWaterDue(nextWaterDue, today).label] : []),
+  ];
 
   return (
     <Card
@@ -66,9 +85,7 @@ export function PropagationCard({
         testID="propagation-card"
         role={isSelected === undefined ? 'button' : 'checkbox'}
         aria-checked={isSelected}
-        aria-label={[nickname, jarLabel, species, ...summary, ...stateLabels, ...dueLabels].join(
-          ', ',
-        )}
+        aria-label={[nickname, jarLabel, species, ...summary, ...badgeLabels].join(', ')}
         onPress={onPress}
         onLongPress={onSelect}
         accessibilityActions={
@@ -91,15 +108,22 @@ export function PropagationCard({
               {jarLabel}
             </AppText>
           </View>
-          <AppText variant="detail" color="secondaryText" isItalic numberOfLines={1}>
-            {species}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          {species !== nickname && (
+            <AppText
+              variant="detail"
+              color="secondaryText"
+              isItalic
+              numberOfLines={detailLineCount}
+            >
+              {species}
+            </AppText>
+          )}
+          <AppText variant="caption" color="secondaryText" numberOfLines={detailLineCount}>
             {summary.join(' · ')}
           </AppText>
           <View style={styles.badges}>
-            {stateLabels.map((label) => (
-              <Badge key={label} label={label} />
+            {stateBadges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
             ))}
             {nextWaterDue && <WaterDueBadge nextWaterDue={nextWaterDue} />}
           </View>

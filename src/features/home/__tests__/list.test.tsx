@@ -3,7 +3,12 @@ import { seedGeneratedCollection } from '../../../../dev/seeding/seedGeneratedCo
 import { createTestContext } from '../../../../test/createTestContext';
 import { renderApp, returnToForeground } from '../../../../test/renderApp';
 import { advanceTime, flushUpdates, pressButton, pressTab } from '../../../../test/userActions';
-import { buildDueJars, listCardNicknames, ONE_PER_SECTION, renderHome } from './renderHome';
+import {
+  buildOverduePropagations,
+  listCardNicknames,
+  ONE_PER_SECTION,
+  renderHome,
+} from './renderHome';
 
 /** Every row is 100 high in Jest. */
 async function scrollToRow(rowIndex: number) {
@@ -19,6 +24,12 @@ describe('cards and sections', () => {
 
     const name = 'Pothos, #1, Epipremnum aureum, Water, Day 9, Kitchen, Rooting, 2 days overdue';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('does not repeat a species that is also the nickname', async () => {
+    await renderHome([{ nickname: 'Mint', species: 'Mint' }]);
+
+    expect(screen.getAllByText('Mint')).toHaveLength(1);
   });
 
   it('shows a heading for each section', async () => {
@@ -61,17 +72,26 @@ describe('segments', () => {
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
+
+  it('an empty segment opens the Add form', async () => {
+    await renderHome([{ method: 'soil' }]);
+    await pressTab('Due');
+
+    await pressButton('Add a cutting');
+
+    expect(screen.getByRole('heading', { name: 'New cutting' })).toBeOnTheScreen();
+  });
 });
 
 describe('paging', () => {
   it('counts propagations on pages that are not loaded', async () => {
-    await renderHome(buildDueJars(100));
+    await renderHome(buildOverduePropagations(100));
 
     expect(screen.getByText('100 cuttings')).toBeOnTheScreen();
   });
 
   it('loads further pages as the list scrolls', async () => {
-    await renderHome(buildDueJars(100));
+    await renderHome(buildOverduePropagations(100));
 
     await scrollToRow(13);
     await scrollToRow(73);
@@ -81,7 +101,7 @@ describe('paging', () => {
   });
 
   it('keeps the loaded pages during an hour on another tab', async () => {
-    await renderHome(buildDueJars(100));
+    await renderHome(buildOverduePropagations(100));
     await scrollToRow(13);
     await scrollToRow(50);
 

@@ -6,7 +6,12 @@ import {
   pressByRole,
   pressTab,
 } from '../../../../test/userActions';
-import { buildDueJars, listCardNicknames, ONE_PER_SECTION, renderHome } from './renderHome';
+import {
+  buildOverduePropagations,
+  listCardNicknames,
+  ONE_PER_SECTION,
+  renderHome,
+} from './renderHome';
 
 function getCard(nickname: string) {
   return screen.getByLabelText(new RegExp(`^${nickname}, #`));
@@ -48,7 +53,7 @@ describe('selection', () => {
   });
 
   it('selects all matches, including pages that are not loaded', async () => {
-    await renderHome([...buildDueJars(30), { method: 'soil' }]);
+    await renderHome([...buildOverduePropagations(30), { method: 'soil' }]);
     await pressTab('Due');
     await pressButton('Select cuttings');
 

@@ -5,6 +5,7 @@ import { renderApp, returnToForeground } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 import type { Method } from '../../../domain/propagation';
 import type { NotificationPermission } from '../../../services/Reminders';
+import { enterSearchQuery } from './renderHome';
 
 const BANNER_TITLE = 'Reminders are off';
 
@@ -26,6 +27,14 @@ it('links to the system settings when notifications are denied', async () => {
 
 it('is hidden when no propagation has a water schedule', async () => {
   await renderWithPermission('denied', 'soil');
+
+  expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+});
+
+it('is hidden above search results', async () => {
+  await renderWithPermission('denied');
+
+  await enterSearchQuery('pothos');
 
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { seedPropagations } from '../../../../dev/seeding/seedRecords';
 import { createTestContext } from '../../../../test/createTestContext';
 import { renderApp } from '../../../../test/renderApp';
+import { enterText, pressButton } from '../../../../test/userActions';
 import type { Propagation } from '../../../domain/propagation';
 
 /** On 10 March 2027, one propagation in each section. */
@@ -13,7 +14,7 @@ export const ONE_PER_SECTION: Partial<Propagation>[] = [
 ];
 
 /** Propagations that are two days overdue on 10 March 2027. */
-export function buildDueJars(count: number): Partial<Propagation>[] {
+export function buildOverduePropagations(count: number): Partial<Propagation>[] {
   return Array.from({ length: count }, (_, index) => ({ nickname: `Jar ${index + 1}` }));
 }
 
@@ -23,6 +24,11 @@ export async function renderHome(fieldSets: Partial<Propagation>[]) {
   await seedPropagations(context, fieldSets);
   await renderApp(context);
   return context;
+}
+
+export async function enterSearchQuery(query: string) {
+  await pressButton('Search');
+  await enterText('Search cuttings', query);
 }
 
 /** Sorted, because the order of recycled rows in the tree is not their order on screen. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, pressByRole, pressTab } from '../../../../test/userActions';
-import { listCardNicknames, ONE_PER_SECTION, renderHome } from './renderHome';
+import { pressButton, pressByRole, pressTab } from '../../../../test/userActions';
+import { enterSearchQuery, listCardNicknames, ONE_PER_SECTION, renderHome } from './renderHome';
 
 const ALL_NICKNAMES = ['Basil', 'Fig', 'Hoya', 'Pothos'];
 
@@ -8,11 +8,6 @@ async function applyFilter(label: string) {
   await pressButton(/^Filters/);
   await pressByRole('checkbox', label);
   await pressButton('Close');
-}
-
-async function searchFor(text: string) {
-  await pressButton('Search');
-  await enterText('Search cuttings', text);
 }
 
 beforeEach(() => renderHome(ONE_PER_SECTION));
@@ -55,7 +50,7 @@ describe('filters', () => {
 
 describe('search', () => {
   it('narrows the list as the user types', async () => {
-    await searchFor('FÍC');
+    await enterSearchQuery('FÍC');
 
     expect(listCardNicknames()).toEqual(['Fig']);
   });
@@ -63,13 +58,13 @@ describe('search', () => {
   it('combines with the filters', async () => {
     await applyFilter('LECA');
 
-    await searchFor('kitchen');
+    await enterSearchQuery('kitchen');
 
     expect(listCardNicknames()).toEqual(['Hoya']);
   });
 
   it('lists everything again when it closes', async () => {
-    await searchFor('basil');
+    await enterSearchQuery('basil');
 
     await pressButton('Back');
 
@@ -80,7 +75,7 @@ describe('search', () => {
 describe('no match', () => {
   it('offers to clear the search and the filters', async () => {
     await applyFilter('Water');
-    await searchFor('cactus');
+    await enterSearchQuery('cactus');
     expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen();
 
     await pressButton('Show all cuttings');
@@ -90,7 +85,7 @@ describe('no match', () => {
 
   it('offers to repeat the search outside the segment', async () => {
     await pressTab('Due');
-    await searchFor('hoya');
+    await enterSearchQuery('hoya');
 
     await pressButton('Look in all cuttings');
 

@@ -2,9 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { seedPropagation } from '../../../../dev/seeding/seedRecords';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { renderApp } from '../../../../test/renderApp';
-import { advanceTime, enterText, pressButton } from '../../../../test/userActions';
+import { advanceTime, pressButton } from '../../../../test/userActions';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
-import { buildDueJars, ONE_PER_SECTION, renderHome } from './renderHome';
+import {
+  buildOverduePropagations,
+  enterSearchQuery,
+  ONE_PER_SECTION,
+  renderHome,
+} from './renderHome';
 
 function countWaterLogs({ database }: TestContext) {
   return database.selectCount('SELECT count(*) AS count FROM waterLogs');
@@ -12,7 +17,7 @@ function countWaterLogs({ database }: TestContext) {
 
 describe('Changed all', () => {
   it('records 15 due jars in 1 tap', async () => {
-    const context = await renderHome(buildDueJars(15));
+    const context = await renderHome(buildOverduePropagations(15));
 
     await pressButton('Changed all');
 
@@ -22,7 +27,7 @@ describe('Changed all', () => {
   });
 
   it('undoes 15 water changes in 1 tap', async () => {
-    const context = await renderHome(buildDueJars(15));
+    const context = await renderHome(buildOverduePropagations(15));
     await pressButton('Changed all');
 
     await pressButton('Undo');
@@ -33,7 +38,7 @@ describe('Changed all', () => {
   });
 
   it('covers due jars on pages that are not loaded', async () => {
-    const context = await renderHome(buildDueJars(150));
+    const context = await renderHome(buildOverduePropagations(150));
 
     await pressButton('Changed all');
 
@@ -42,8 +47,7 @@ describe('Changed all', () => {
 
   it('leaves out due jars that the search hides', async () => {
     const context = await renderHome([{ location: 'Kitchen' }, { location: 'Porch' }]);
-    await pressButton('Search');
-    await enterText('Search cuttings', 'porch');
+    await enterSearchQuery('porch');
 
     await pressButton('Changed all');
 
@@ -51,7 +55,7 @@ describe('Changed all', () => {
   });
 
   it('reports a failed write and offers no Undo', async () => {
-    const { database } = await renderHome(buildDueJars(2));
+    const { database } = await renderHome(buildOverduePropagations(2));
     jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('disk full'));
 
     await pressButton('Changed all');
@@ -77,7 +81,7 @@ describe('the water button', () => {
   });
 
   it('offers Undo', async () => {
-    await renderHome(buildDueJars(1));
+    await renderHome(buildOverduePropagations(1));
     await pressButton('Changed water for Jar 1 #1');
 
     await pressButton('Undo');
@@ -86,7 +90,7 @@ describe('the water button', () => {
   });
 
   it('ignores the second tap of a double tap, which lands on the next card', async () => {
-    const context = await renderHome(buildDueJars(2));
+    const context = await renderHome(buildOverduePropagations(2));
 
     await pressButton('Changed water for Jar 2 #2');
     await pressButton('Changed water for Jar 1 #1');
@@ -95,7 +99,7 @@ describe('the water button', () => {
   });
 
   it('accepts a tap on the next card after the double-tap timeout', async () => {
-    const context = await renderHome(buildDueJars(2));
+    const context = await renderHome(buildOverduePropagations(2));
 
     await pressButton('Changed water for Jar 2 #2');
     await advanceTime(300);

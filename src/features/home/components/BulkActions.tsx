@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { recordWaterChanges } from '../../../commands/propagations/bulkWaterChanges';
+import { deleteWaterLogs } from '../../../commands/propagations/waterChanges';
 import { useCommand } from '../../../shared/hooks/useCommand';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
+import { useUndoSnackbar } from '../../../shared/hooks/useUndoSnackbar';
 import { describeBulkResult } from '../describeBulkResult';
-import { useWaterChangeSnackbar } from '../hooks/useWaterChangeSnackbar';
 import { type BulkAction, BulkActionBar } from './BulkActionBar';
 import { AdvancePrompt, DeletionPrompt, FailurePrompt, LocationPrompt } from './bulkActionPrompts';
 
@@ -23,7 +24,7 @@ interface BulkActionsProps {
 /** The actions on the selected propagations. */
 export function BulkActions({ propagationIds, onDone }: BulkActionsProps): ReactNode {
   const showSnackbar = useSnackbar();
-  const showWaterChangeSnackbar = useWaterChangeSnackbar();
+  const showUndoSnackbar = useUndoSnackbar(deleteWaterLogs);
   const waterChanges = useCommand(recordWaterChanges);
   const [promptName, setPromptName] = useState<keyof typeof PROMPTS | null>(null);
   const Prompt = promptName && PROMPTS[promptName];
@@ -31,7 +32,12 @@ export function BulkActions({ propagationIds, onDone }: BulkActionsProps): React
   function changeWater(): void {
     waterChanges.run(propagationIds, {
       onSuccess: (result) => {
-        showWaterChangeSnackbar(describeBulkResult('water', result), result.logs);
+        const message = describeBulkResult('water', result);
+        if (result.logs.length > 0) {
+          showUndoSnackbar(message, result.logs);
+        } else {
+          showSnackbar(message);
+        }
         onDone();
       },
     });

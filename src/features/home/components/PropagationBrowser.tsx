@@ -1,16 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasSearchOrFilters } from '../../../domain/listCriteria';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { useOpenAddPropagation } from '../../../shared/hooks/useOpenAddPropagation';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
 import { QueryContent } from '../../../shared/ui/states/QueryContent';
 import { useListControls } from '../hooks/useListControls';
-import { usePropagationList } from '../hooks/usePropagationList';
+import { type ListContent, usePropagationList } from '../hooks/usePropagationList';
 import { useSelection } from '../hooks/useSelection';
 import { BulkActions } from './BulkActions';
-import { EmptyListState } from './EmptyListState';
+import { EmptySegmentState } from './EmptySegmentState';
 import { ListHeader } from './ListHeader';
+import { NoMatchState } from './NoMatchState';
 import { PropagationList } from './PropagationList';
 
 /** Home, once there is a propagation to list. */
@@ -34,6 +36,22 @@ export function PropagationBrowser(): ReactNode {
     }
   }
 
+  function renderContent(content: ListContent): ReactNode {
+    if (content.matchCount === 0) {
+      return hasSearchOrFilters(content.criteria) ? (
+        <NoMatchState criteria={content.criteria} controls={controls} />
+      ) : (
+        <EmptySegmentState segment={content.criteria.segment} />
+      );
+    }
+    return (
+      <>
+        <PropagationList content={content} selection={selection} onEndReached={loadNextPage} />
+        {!selectedIds && <FloatingButton label={t('home.add')} onPress={openAddPropagation} />}
+      </>
+    );
+  }
+
   return (
     <>
       <ListHeader
@@ -41,20 +59,8 @@ export function PropagationBrowser(): ReactNode {
         selection={selection}
         matchCount={list.data?.matchCount ?? 0}
       />
-      <QueryContent query={list}>
-        {(content) =>
-          content.matchCount === 0 ? (
-            <EmptyListState criteria={content.criteria} controls={controls} />
-          ) : (
-            <PropagationList content={content} selection={selection} onEndReached={loadNextPage} />
-          )
-        }
-      </QueryContent>
-      {selectedIds ? (
-        <BulkActions propagationIds={selectedIds} onDone={endSelection} />
-      ) : (
-        <FloatingButton label={t('home.add')} onPress={openAddPropagation} />
-      )}
+      <QueryContent query={list}>{renderContent}</QueryContent>
+      {selectedIds && <BulkActions propagationIds={selectedIds} onDone={endSelection} />}
     </>
   );
 }

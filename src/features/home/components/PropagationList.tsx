@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasSearchOrFilters } from '../../../domain/listCriteria';
 import { SPACING } from '../../../shared/theme/tokens';
 import { Entrance } from '../../../shared/ui/Entrance';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../shared/ui/FloatingButton';
@@ -76,7 +77,8 @@ export function PropagationList({
       keyExtractor={getRowKey}
       getItemType={(row) => row.type}
       renderItem={({ item, index }) => <Entrance index={index}>{renderRow(item)}</Entrance>}
-      ListHeaderComponent={ReminderBanner}
+      // Above search results, the banner would fill the space that the keyboard leaves.
+      ListHeaderComponent={hasSearchOrFilters(criteria) ? null : ReminderBanner}
       // By default the list would scroll after a card that moves to another section.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}

@@ -1,16 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { recordWaterChange } from '../../../commands/propagations/waterChanges';
+import { deleteWaterLogs, recordWaterChange } from '../../../commands/propagations/waterChanges';
 import type { PropagationWithPhoto } from '../../../database/propagationRepository';
 import type { WaterLog } from '../../../domain/propagationEvents';
 import { useCommand } from '../../../shared/hooks/useCommand';
+import { useUndoSnackbar } from '../../../shared/hooks/useUndoSnackbar';
 import { PropagationCard } from '../../../shared/propagations/PropagationCard';
 import { useStackNavigation } from '../../../shared/routes';
 import { SPACING } from '../../../shared/theme/tokens';
 import { IconButton } from '../../../shared/ui/IconButton';
 import type { GuardTap } from '../hooks/useDoubleTapGuard';
-import { useWaterChangeSnackbar } from '../hooks/useWaterChangeSnackbar';
 
 const WATER_BUTTON_SIZE = 48;
 
@@ -30,12 +30,12 @@ interface PropagationRowProps extends WaterButtonProps {
 function WaterButton({ propagation, guardWaterTap }: WaterButtonProps): ReactNode {
   const { t } = useTranslation();
   const waterChange = useCommand(recordWaterChange);
-  const showWaterChangeSnackbar = useWaterChangeSnackbar();
+  const showUndoSnackbar = useUndoSnackbar(deleteWaterLogs);
   const { id: propagationId, nickname, jarNumber } = propagation;
 
   function reportChange(log: WaterLog | null): void {
     if (log) {
-      showWaterChangeSnackbar(t('home.water.changedOne', { nickname }), [log]);
+      showUndoSnackbar(t('home.water.changedOne', { nickname }), [log]);
     }
   }
 

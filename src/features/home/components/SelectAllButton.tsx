@@ -29,10 +29,10 @@ export function SelectAllButton({
 }: SelectAllButtonProps): ReactNode {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const matchingIds = useCommand(readMatchingIds);
+  const idLookup = useCommand(readMatchingIds, { playsHaptic: false });
 
   function selectAll(): void {
-    matchingIds.run(criteria, {
+    idLookup.run(criteria, {
       onSuccess: onSelect,
       onError: () => showSnackbar(t('common.loadFailed.title')),
     });

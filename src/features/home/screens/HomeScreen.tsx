@@ -5,7 +5,7 @@ import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
 import { QueryContent } from '../../../shared/ui/states/QueryContent';
-import { EmptyCollectionState } from '../components/EmptyCollectionState';
+import { EmptySegmentState } from '../components/EmptySegmentState';
 import { PropagationBrowser } from '../components/PropagationBrowser';
 
 export function HomeScreen(): ReactNode {
@@ -25,7 +25,9 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('home.title')} />
-      <QueryContent query={hasPropagations}>{() => <EmptyCollectionState />}</QueryContent>
+      <QueryContent query={hasPropagations}>
+        {() => <EmptySegmentState segment="all" />}
+      </QueryContent>
     </Screen>
   );
 }
