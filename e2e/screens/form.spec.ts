@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MILLISECONDS_PER_DAY, getUtcCalendarDate } from '../../src/domain/calendarDate';
+import { createJpegFile } from '../createJpegFile';
 import { expect, test } from '../fixtures';
 import { chooseFiles, enterText, getButton, openPropagation, pressButton } from '../userActions';
 
@@ -40,7 +41,9 @@ test('Add: a batch past the free limit', async ({ page, openApp, captureScreen }
   await openApp();
   await pressButton(page, 'Add a cutting');
   await pressButton(page, 'More details');
+  await expect(getButton(page, 'Increase: Cuttings')).toBeInViewport();
   await increaseCountTo(page, 6);
+  await captureScreen('form-free-limit-notice');
   await enterText(page, 'Species', 'Mystery vine');
   await page.keyboard.press('Enter');
   await pressButton(page, 'Save 6 cuttings');
@@ -51,13 +54,8 @@ test('Add: a batch past the free limit', async ({ page, openApp, captureScreen }
 test('Add: a batch with a photo and an insight', async ({ page, openApp, captureScreen }) => {
   await openApp({ scenario: 'sample', premium: '1' });
   await pressButton(page, 'Add a cutting');
-  const buffer = await page.getByRole('radio', { name: 'Soil' }).screenshot({ type: 'jpeg' });
   await pressButton(page, 'Add photo');
-  await chooseFiles(page, 'Choose from library', {
-    name: 'cutting.jpg',
-    mimeType: 'image/jpeg',
-    buffer,
-  });
+  await chooseFiles(page, 'Choose from library', await createJpegFile(page));
   await pressButton(page, 'More details');
   await pressButton(page, 'Parent plant: No parent');
   await page.getByRole('radio', { name: /^Hall pothos/ }).click();

@@ -2,10 +2,10 @@ import { countByLocation } from '../../database/locationQueries';
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { Propagation } from '../../domain/propagation';
 import { normalizeText, TEXT_LIMITS } from '../../domain/text';
-import { createTextSchema } from '../inputSchemas';
+import { createLineSchema } from '../inputSchemas';
 
 /** Blank text means no location. */
-export const locationSchema = createTextSchema(TEXT_LIMITS.location);
+export const locationSchema = createLineSchema(TEXT_LIMITS.location);
 
 /**
  * Returns the value to store for `text`, an output of `locationSchema`: null when it is empty, and

@@ -7,7 +7,12 @@ import { WATER_INTERVAL_DAYS } from '../../domain/waterSchedule';
 import { t } from '../../i18n/i18n';
 import type { PickedPhoto } from '../../services/PhotoPicker';
 import { findSpeciesById } from '../../species/speciesCatalog';
-import { calendarDateSchema, convertEmptyToNull, createTextSchema } from '../inputSchemas';
+import {
+  calendarDateSchema,
+  convertEmptyToNull,
+  createLineSchema,
+  createTextSchema,
+} from '../inputSchemas';
 import { locationSchema, resolveLocation } from './location';
 
 function createRangeSchema({ min, max }: { min: number; max: number }, message: string): z.ZodInt {
@@ -26,9 +31,9 @@ export const batchSizeSchema = createRangeSchema(
 
 /** The fields that creating and editing a propagation have in common. */
 export const propagationFieldsSchema = z.object({
-  species: createTextSchema(TEXT_LIMITS.species).min(1, t('form.errors.speciesRequired')),
+  species: createLineSchema(TEXT_LIMITS.species).min(1, t('form.errors.speciesRequired')),
   speciesKey: z.int().nullable(),
-  nickname: createTextSchema(TEXT_LIMITS.name),
+  nickname: createLineSchema(TEXT_LIMITS.name),
   method: z.enum(METHODS, t('form.errors.methodRequired')),
   /** Stored only when `method` is water. */
   waterIntervalDays: waterIntervalSchema,

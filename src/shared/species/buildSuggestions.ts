@@ -1,5 +1,5 @@
 import type { SpeciesIdentity } from '../../domain/species';
-import { normalizeText } from '../../domain/text';
+import { containsEveryWord, normalizeText } from '../../domain/text';
 import type { SpeciesMatch } from '../../species/searchSpecies';
 import { findSpecies, findSpeciesByName } from '../../species/speciesCatalog';
 
@@ -40,13 +40,6 @@ function createFreeTextSuggestion({ species }: SpeciesIdentity): Suggestion {
   };
 }
 
-function containsEveryWord(text: string, query: string): boolean {
-  const normalizedText = normalizeText(text);
-  return normalizeText(query)
-    .split(' ')
-    .every((word) => normalizedText.includes(word));
-}
-
 function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
   const keys = suggestions.map(({ species }) => normalizeText(species));
   return suggestions.filter(({ species }, index) => keys.indexOf(normalizeText(species)) === index);
@@ -63,7 +56,8 @@ export function buildSuggestions(
     createListSuggestion(match, usedKeys.has(match.id)),
   );
   const freeTextSuggestions = usedSpecies
-    .filter((used) => findSpecies(used) === null && containsEveryWord(used.species, query))
+    .filter((used) => findSpecies(used) === null)
+    .filter(({ species }) => containsEveryWord(normalizeText(species), normalizeText(query)))
     .map(createFreeTextSuggestion);
   const usedSuggestions = removeDuplicates([
     ...listSuggestions.filter(({ isUsedBefore }) => isUsedBefore),

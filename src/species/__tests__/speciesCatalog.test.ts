@@ -1,4 +1,4 @@
-import { findSpeciesById, findSpeciesByName } from '../speciesCatalog';
+import { findSpecies, findSpeciesById, findSpeciesByName } from '../speciesCatalog';
 
 describe('findSpeciesById', () => {
   it('returns the entry with its everyday name first', () => {
@@ -10,6 +10,16 @@ describe('findSpeciesById', () => {
 
   it('returns null for an unassigned id', () => {
     expect(findSpeciesById(999_999)).toBeNull();
+  });
+});
+
+describe('findSpecies', () => {
+  it('prefers speciesKey to the text', () => {
+    expect(findSpecies({ species: 'Basil', speciesKey: 1001 })?.id).toBe(1001);
+  });
+
+  it('resolves free text by name', () => {
+    expect(findSpecies({ species: 'golden pothos', speciesKey: null })?.id).toBe(1001);
   });
 });
 

@@ -38,6 +38,19 @@ describe('fields', () => {
     expect(propagation).toMatchObject({ nickname: 'Top cut', notes: null, location: null });
   });
 
+  it.each(['species', 'nickname', 'location'] as const)(
+    'stores a line break in %s as a space',
+    async (field) => {
+      const propagation = await createAndLoad({ [field]: 'Top\r\ncut' });
+
+      expect(propagation[field]).toBe('Top cut');
+    },
+  );
+
+  it('keeps a line break in notes', async () => {
+    expect((await createAndLoad({ notes: 'Top\ncut' })).notes).toBe('Top\ncut');
+  });
+
   it('defaults the nickname to the common name of a chosen suggestion', async () => {
     const propagation = await createAndLoad({
       species: 'Epipremnum aureum',

@@ -30,6 +30,20 @@ async function chooseParent(name: string) {
   await pressByRole('radio', new RegExp(`^${name}`));
 }
 
+async function openFormFromPlant() {
+  await seedPlant(context, { name: 'Big Monty', species: 'Monstera deliciosa' });
+  await renderApp(context);
+  await pressTab('Plants');
+  await pressButton(/^Big Monty/);
+  await pressButton('Take a cutting');
+}
+
+async function pickUnreadablePhoto() {
+  context.photoPicker.selection = [{ isUnreadable: true }];
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+}
+
 describe('water fields', () => {
   it('hides the interval for another method', async () => {
     await openAddForm(context);
@@ -99,10 +113,8 @@ describe('saving', () => {
   });
 
   it('saves the cutting without an unreadable photo, and says so', async () => {
-    context.photoPicker.selection = [{ isUnreadable: true }];
     await openAddForm(context, 'Pothos');
-    await pressButton('Add photo');
-    await pressButton('Choose from library');
+    await pickUnreadablePhoto();
 
     await pressButton('Save cutting');
 
@@ -161,12 +173,7 @@ describe('prefilling', () => {
   });
 
   it('shows the parent and its species after "Take a cutting"', async () => {
-    await seedPlant(context, { name: 'Big Monty', species: 'Monstera deliciosa' });
-    await renderApp(context);
-    await pressTab('Plants');
-    await pressButton(/^Big Monty/);
-
-    await pressButton('Take a cutting');
+    await openFormFromPlant();
 
     expect(
       await screen.findByRole('button', { name: 'Parent plant: Big Monty' }),
@@ -214,6 +221,26 @@ describe('batches', () => {
 
     expect(screen.getByText('8 cuttings saved. Label their jars #1 to #8.')).toBeOnTheScreen();
     expect(await screen.findAllByRole('button', { name: /^Node (\d), #\1/ })).toHaveLength(8);
+  });
+
+  it('returns to the plant that the batch was taken from', async () => {
+    await openFormFromPlant();
+    await pressStepper('Cuttings', 1);
+
+    await pressButton('Save 2 cuttings');
+
+    expect(screen.getByRole('button', { name: 'Take a cutting' })).toBeOnTheScreen();
+  });
+
+  it('still gives the jar numbers when the photo cannot be stored', async () => {
+    await openAddForm(context, 'Basil');
+    await pickUnreadablePhoto();
+    await pressButton('More details');
+    await pressStepper('Cuttings', 1);
+
+    await pressButton('Save 2 cuttings');
+
+    expect(await screen.findByText(/#1 to #2\. Saved without the photo/)).toBeOnTheScreen();
   });
 
   it('says how many free slots are left', async () => {

@@ -4,15 +4,17 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { renderApp } from '../../../../test/renderApp';
 import {
   enterText,
+  flushUpdates,
   openPropagation,
   pickDateTime,
   pressButton,
 } from '../../../../test/userActions';
+import { deletePropagations } from '../../../commands/propagations/deletePropagations';
 import type { Propagation } from '../../../domain/propagation';
 
 async function openEditForm(fields: Partial<Propagation> = {}) {
   const context = await createTestContext();
-  const { nickname } = await seedPropagation(context, {
+  const { id, nickname } = await seedPropagation(context, {
     startDate: '2027-03-01',
     rootDate: '2027-03-05',
     ...fields,
@@ -20,6 +22,7 @@ async function openEditForm(fields: Partial<Propagation> = {}) {
   await renderApp(context);
   await openPropagation(nickname);
   await pressButton('Edit');
+  return { context, id };
 }
 
 async function changeDate(label: string, date: string) {
@@ -68,6 +71,15 @@ it('expands More details when the cutting has notes', async () => {
   await openEditForm({ notes: 'Two nodes' });
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Two nodes');
+});
+
+it('replaces the form when the propagation is deleted', async () => {
+  const { context, id } = await openEditForm();
+
+  await deletePropagations(context, [id]);
+  await flushUpdates();
+
+  expect(screen.getByText('This cutting is gone')).toBeOnTheScreen();
 });
 
 it('starts from the saved values when it is opened again', async () => {

@@ -35,18 +35,23 @@ export function AddPropagationForm({ initialValues }: AddPropagationFormProps): 
   });
   const count = useWatch({ control: form.control, name: 'count' });
 
+  /** One propagation opens its Detail. A batch returns to the screen that opened the form. */
   function showSaved({ propagations, photoFailureMessage }: CreatePropagationsResult): void {
+    const messages: string[] = [];
     const [first] = propagations;
-    if (first && count === 1) {
+    if (first && propagations.length === 1) {
       navigation.replace('PropagationDetail', { propagationId: first.id });
-    } else if (first) {
-      navigation.popTo('Tabs', { screen: 'Home' });
-      showSnackbar(
-        t('form.batchSaved', { count, first: first.jarNumber, last: first.jarNumber + count - 1 }),
-      );
+    } else {
+      navigation.goBack();
+      const jarNumbers = propagations.map(({ jarNumber }) => jarNumber);
+      const jarRange = { first: Math.min(...jarNumbers), last: Math.max(...jarNumbers) };
+      messages.push(t('form.batchSaved', { count: propagations.length, ...jarRange }));
     }
     if (photoFailureMessage) {
-      showSnackbar(t('form.savedWithoutPhoto', { reason: photoFailureMessage }));
+      messages.push(t('form.savedWithoutPhoto', { reason: photoFailureMessage }));
+    }
+    if (messages.length > 0) {
+      showSnackbar(messages.join(' '));
     }
   }
 

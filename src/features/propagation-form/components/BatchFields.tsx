@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CreatePropagationsInput } from '../../../commands/propagations/createPropagations';
 import { getDefaultNickname } from '../../../commands/propagations/propagationFields';
@@ -31,6 +31,7 @@ export function BatchNotice(): ReactNode {
   const navigation = useStackNavigation();
   const remainingSlots = useRemainingSlots().data ?? Infinity;
   const { control, clearErrors } = useFormContext<CreatePropagationsInput>();
+  const { errors } = useFormState({ control, name: 'count' });
   const [count, typedNickname, species, speciesKey] = useWatch({
     control,
     name: ['count', 'nickname', 'species', 'speciesKey'],
@@ -42,19 +43,17 @@ export function BatchNotice(): ReactNode {
   }
 
   if (count > remainingSlots) {
-    return (
-      <Notice
-        message={t('form.freeLimit.slotsLeft', { count: remainingSlots })}
-        action={
-          <Button
-            variant="secondary"
-            icon="crown"
-            label={t('form.freeLimit.action')}
-            onPress={openPaywall}
-          />
-        }
+    const paywallButton = (
+      <Button
+        variant="secondary"
+        icon="crown"
+        label={t('form.freeLimit.action')}
+        onPress={openPaywall}
       />
     );
+    const message = t('form.freeLimit.slotsLeft', { count: remainingSlots });
+    // After a refused save, the error of `CountField` already gives the remaining slots.
+    return errors.count ? paywallButton : <Notice message={message} action={paywallButton} />;
   }
 
   const nickname = typedNickname.trim() || getDefaultNickname(species, speciesKey);

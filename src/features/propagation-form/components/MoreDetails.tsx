@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useRef, useState } from 'react';
 import { Controller, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import type { PropagationFields } from '../../../commands/propagations/propagati
 import { LocationField } from '../../../shared/propagations/LocationField';
 import { SPACING } from '../../../shared/theme/tokens';
 import { AppText } from '../../../shared/ui/AppText';
+import { ScrollToFieldContext } from '../../../shared/ui/form/ScrollToFieldContext';
 import { IconCircle } from '../../../shared/ui/IconCircle';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { FormTextField } from './FormTextField';
@@ -25,9 +26,19 @@ export function MoreDetails({ summary, children }: MoreDetailsProps): ReactNode 
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<PropagationFields>();
   const { errors } = useFormState({ control });
+  const titleRef = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
   const [isExpanded, setIsExpanded] = useState(() => getValues(OPTIONAL_FIELDS).some(Boolean));
   if (!isExpanded && COLLAPSIBLE_FIELDS.some((name) => name in errors)) {
     setIsExpanded(true);
+  }
+
+  function toggleExpansion(): void {
+    setIsExpanded(!isExpanded);
+    // On a small screen the fields would otherwise appear out of view.
+    if (!isExpanded && titleRef.current) {
+      scrollToField?.(titleRef.current);
+    }
   }
 
   return (
@@ -36,10 +47,10 @@ export function MoreDetails({ summary, children }: MoreDetailsProps): ReactNode 
         aria-label={t('form.moreDetails')}
         aria-expanded={isExpanded}
         accessibilityHint={summary}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleExpansion}
         style={styles.toggle}
       >
-        <View style={styles.text}>
+        <View ref={titleRef} style={styles.text}>
           <AppText variant="strong" color="accent">
             {t('form.moreDetails')}
           </AppText>
