@@ -19,6 +19,8 @@ export const stats = {
     outcomes: '{{succeededCount, number}} established, {{failedCount, number}} failed',
     growing: '{{count, number}} still growing',
     transferred: '{{count, number}} given away or sold',
+    missingOutcomes_one: 'A rate shows once {{count}} more finishes',
+    missingOutcomes_other: 'A rate shows once {{count}} more finish',
   },
   methods: {
     title: 'By method',

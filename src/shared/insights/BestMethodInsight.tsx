@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countOutcomes, findBestMethod } from '../../domain/statistics';
 import type { SpeciesIdentity } from '../../domain/species';
+import { countOutcomes, findBestMethod } from '../../domain/statistics';
 import { Insight } from './Insight';
 import { useSpeciesMethodTotals } from './useSpeciesMethodTotals';
 

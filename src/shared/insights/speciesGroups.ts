@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { listSpeciesMethodTotals } from '../../database/statisticsQueries';
-import type { MethodTotals } from '../../domain/statistics';
 import type { SpeciesIdentity } from '../../domain/species';
+import type { MethodTotals } from '../../domain/statistics';
 import { normalizeText } from '../../domain/text';
 import { findSpeciesById, findSpeciesByName, listSpeciesNames } from '../../species/speciesCatalog';
 

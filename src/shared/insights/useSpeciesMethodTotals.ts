@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readIsPremium } from '../../commands/premium/entitlement';
-import type { MethodTotals } from '../../domain/statistics';
 import type { SpeciesIdentity } from '../../domain/species';
+import type { MethodTotals } from '../../domain/statistics';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
 import { readSpeciesMethodTotals } from './speciesGroups';
 

@@ -43,6 +43,12 @@ describe('for a free user', () => {
     expect(screen.getByText(/means fewer than 3 cuttings have finished/)).toBeOnTheScreen();
   });
 
+  it('says how many more outcomes the overall rate needs', async () => {
+    await openStats([SUCCEEDED]);
+
+    expect(screen.getByText('A rate shows once 2 more finish')).toBeOnTheScreen();
+  });
+
   it('renders no premium figure', async () => {
     await openStats([SUCCEEDED, SUCCEEDED, FAILED]);
 

@@ -63,7 +63,7 @@ export function MonthColumn({
       aria-checked={isSelected}
       aria-label={t('stats.months.summary', { ...counts, month: formatMonthAndYear(counts.month) })}
       onPress={() => onPress()}
-      style={[styles.column, isSelected && styles.selected]}
+      style={styles.column}
     >
       <View aria-hidden style={styles.bars}>
         {MONTHLY_SERIES.map((series) => (
@@ -75,26 +75,31 @@ export function MonthColumn({
           />
         ))}
       </View>
-      <AppText
-        variant={isSelected ? 'badge' : 'caption'}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        numberOfLines={1}
-        isCentered
-      >
-        {formatMonth(counts.month)}
-      </AppText>
+      <View style={[styles.label, isSelected && styles.selectedLabel]}>
+        <AppText
+          variant={isSelected ? 'badge' : 'caption'}
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          numberOfLines={1}
+          isCentered
+        >
+          {formatMonth(counts.month)}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  column: { flex: 1, gap: SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.cell },
-  selected: { backgroundColor: colors.fill },
+  column: { flex: 1, gap: SPACING.xs },
+  label: { paddingVertical: SPACING.xs, borderRadius: RADIUS.round },
+  selectedLabel: { backgroundColor: colors.primary },
   bars: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 2,
     height: BAR_HEIGHT.max + TEXT_STYLES.caption.lineHeight,
+    paddingHorizontal: SPACING.xs,
   },
   bar: { flex: 1 },
   count: { marginHorizontal: -SPACING.xs },

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { calculateSuccessPercent, countGrowing, type Totals } from '../../../domain/statistics';
+import {
+  calculateSuccessPercent,
+  countGrowing,
+  countOutcomes,
+  MIN_SAMPLE_SIZE,
+  type Totals,
+} from '../../../domain/statistics';
 import { useTheme } from '../../../shared/theme/theme';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../shared/theme/tokens';
 import { AppText } from '../../../shared/ui/AppText';
@@ -28,6 +34,8 @@ export function OverallRateCard({ totals, showsRootedCount }: OverallRateCardPro
     growingCount > 0 && t('stats.overall.growing', { count: growingCount }),
     transferredCount > 0 && t('stats.overall.transferred', { count: transferredCount }),
     showsRootedCount && t('stats.rootedFraction', { part: rootedCount, total: propagationCount }),
+    percent === null &&
+      t('stats.overall.missingOutcomes', { count: MIN_SAMPLE_SIZE - countOutcomes(totals) }),
   ].filter((line) => line !== false);
 
   return (

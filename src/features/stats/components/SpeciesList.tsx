@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SpeciesTotals } from '../../../domain/statisticsBySpecies';
-import { normalizeText } from '../../../domain/text';
+import { containsEveryWord, normalizeText } from '../../../domain/text';
 import { RADIUS, SPACING } from '../../../shared/theme/tokens';
 import { Card } from '../../../shared/ui/Card';
 import { MessageState } from '../../../shared/ui/states/MessageState';
@@ -20,11 +20,16 @@ interface SpeciesListProps {
 export function SpeciesList({ species, query }: SpeciesListProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-  const searchTexts = useMemo(() => species.map(buildSpeciesSearchText), [species]);
-  const words = normalizeText(query).split(' ');
-  const matches = species.filter((_, index) =>
-    words.every((word) => searchTexts[index]?.includes(word)),
+  const listRef = useRef<FlashListRef<SpeciesTotals>>(null);
+  const searchableSpecies = useMemo(
+    () => species.map((totals) => ({ ...totals, searchText: buildSpeciesSearchText(totals) })),
+    [species],
   );
+  const normalizedQuery = normalizeText(query);
+  const matches: SpeciesTotals[] = searchableSpecies.filter(({ searchText }) =>
+    containsEveryWord(searchText, normalizedQuery),
+  );
+  useEffect(() => listRef.current?.scrollToTop(), [normalizedQuery]);
 
   if (matches.length === 0) {
     return (
@@ -37,6 +42,7 @@ export function SpeciesList({ species, query }: SpeciesListProps): ReactNode {
   }
   return (
     <FlashList
+      ref={listRef}
       data={matches}
       keyExtractor={getSpeciesRowKey}
       keyboardDismissMode="on-drag"

@@ -13,10 +13,13 @@ export function AllSpeciesStatsScreen(): ReactNode {
   const { t } = useTranslation();
   const statistics = useStatistics();
   const [query, setQuery] = useState('');
+  const isLocked = statistics.data?.premium === null;
   return (
     <Screen>
       <Header title={t('stats.species.title')} leading="back">
-        <SearchBox label={t('stats.species.search')} value={query} onChangeText={setQuery} />
+        {!isLocked && (
+          <SearchBox label={t('stats.species.search')} value={query} onChangeText={setQuery} />
+        )}
       </Header>
       <QueryContent query={statistics}>
         {({ premium }) =>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { countOutcomes } from '../../../domain/statistics';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
-import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
 import { QueryContent } from '../../../shared/ui/states/QueryContent';
+import { TabScrollView } from '../../../shared/ui/TabScrollView';
 import { FailureReasonsCard } from '../components/FailureReasonsCard';
 import { LockedSections } from '../components/LockedSections';
 import { MethodRatesCard } from '../components/MethodRatesCard';
@@ -23,7 +23,7 @@ function StatsSections({ overall, methods, premium }: Statistics): ReactNode {
     return <NotEnoughDataState />;
   }
   return (
-    <ScreenScrollView>
+    <TabScrollView>
       <OverallRateCard totals={overall} showsRootedCount={premium !== null} />
       <MethodRatesCard methods={methods} showsRootedCount={premium !== null} />
       {premium ? (
@@ -36,7 +36,7 @@ function StatsSections({ overall, methods, premium }: Statistics): ReactNode {
       ) : (
         <LockedSections />
       )}
-    </ScreenScrollView>
+    </TabScrollView>
   );
 }
 
