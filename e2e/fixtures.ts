@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type JSHandle, type Page } from '@playwright/test';
+import type { PreviewContext } from '../dev/preview/createPreviewContext';
 
 /** Longer than the slowest entrance or sheet animation. */
 const ANIMATION_TIMEOUT_MILLISECONDS = 800;
@@ -7,8 +8,8 @@ const ANIMATION_TIMEOUT_MILLISECONDS = 800;
 interface AppFixtures {
   /** The test fails if this is not empty at its end. A test that expects errors empties it. */
   consoleErrors: string[];
-  /** Opens the preview with these URL parameters, such as `{ scenario: 'sample' }`. */
-  openApp: (parameters?: Record<string, string>) => Promise<void>;
+  /** Opens the preview with URL parameters such as `{ scenario: 'sample' }`, and returns its context. */
+  openApp: (parameters?: Record<string, string>) => Promise<JSHandle<PreviewContext>>;
   /** Saves build/screenshots/<project>/<name>.png, and checks the screen with axe. */
   captureScreen: (name: string) => Promise<void>;
 }
@@ -45,6 +46,7 @@ export const test = baseTest.extend<AppFixtures>({
       });
       await page.goto(`/?${query.toString()}`);
       await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+      return page.evaluateHandle(() => window.previewContext as PreviewContext);
     });
   },
 

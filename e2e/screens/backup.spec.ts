@@ -4,7 +4,7 @@ import { chooseFiles, getButton, pressButton, pressTab, receiveSharedFile } from
 const TEXT_FILE = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('notes') };
 
 test('backup, restore and kept copies', async ({ page, openApp, captureScreen }) => {
-  await openApp({ scenario: 'sample', premium: '1' });
+  const context = await openApp({ scenario: 'sample', premium: '1' });
   await pressTab(page, 'Settings');
   await pressButton(page, /^Back up or restore/);
   const backupPath = await receiveSharedFile(page, 'Back up now');
@@ -16,8 +16,12 @@ test('backup, restore and kept copies', async ({ page, openApp, captureScreen })
 
   await pressButton(page, 'Restore');
   await pressTab(page, 'Settings');
+  await page.getByText('Backup restored').waitFor({ state: 'hidden' });
+  await getButton(page, 'Delete all data').scrollIntoViewIfNeeded();
+  await captureScreen('settings-after-restore');
+
   await pressButton(page, /^Undo restore/);
-  await getButton(page, 'Discard copy').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Discard copy')).toBeInViewport();
   await captureScreen('backup-kept-copy');
 
   await pressButton(page, 'Undo restore');
@@ -26,6 +30,21 @@ test('backup, restore and kept copies', async ({ page, openApp, captureScreen })
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Discard copy');
   await captureScreen('backup-discard-confirmation');
+
+  await pressButton(page, 'Cancel');
+  await context.evaluate(({ archiver }) => {
+    archiver.zipDirectory = (_sourcePath, _outputPath, options) => {
+      options?.onProgress?.(0.4);
+      return new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve()));
+    };
+    archiver.listEntries = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Back up now');
+  await captureScreen('backup-progress');
+
+  await pressButton(page, 'Cancel');
+  await chooseFiles(page, 'Choose a backup file', backupPath);
+  await captureScreen('backup-restore-progress');
 });
 
 test('backup for a free user, and a refused file', async ({ page, openApp, captureScreen }) => {
@@ -35,12 +54,4 @@ test('backup for a free user, and a refused file', async ({ page, openApp, captu
 
   await chooseFiles(page, 'Choose a backup file', TEXT_FILE);
   await captureScreen('backup-refused-file');
-});
-
-test('a database that does not open', async ({ page, openApp, captureScreen, consoleErrors }) => {
-  await openApp({ scenario: 'unreadable-database' });
-  await getButton(page, 'Restore from a backup').waitFor();
-  await captureScreen('database-error');
-
-  expect(consoleErrors.splice(0).join()).toContain('not a database');
 });

@@ -1,24 +1,16 @@
-import type { Page } from '@playwright/test';
-import type { BillingMode } from '../../dev/services/createFakeBilling';
 import { expect, test } from '../fixtures';
 import { getButton, pressButton, pressTab } from '../userActions';
 
-function setBillingMode(page: Page, billingMode: BillingMode) {
-  return page.evaluate((mode) => {
-    if (window.previewContext) {
-      window.previewContext.billing.mode = mode;
-    }
-  }, billingMode);
-}
-
 test('the Paywall with each store response', async ({ page, openApp, captureScreen }) => {
-  await openApp({ billing: 'unreachable' });
+  const context = await openApp({ billing: 'unreachable' });
   await pressTab(page, 'Settings');
   await pressButton(page, 'Upgrade');
   await expect(page.getByText('Store unavailable, try again')).toBeVisible();
   await captureScreen('paywall-unavailable');
 
-  await setBillingMode(page, 'pending');
+  await context.evaluate(({ billing }) => {
+    billing.mode = 'pending';
+  });
   await pressButton(page, 'Try again');
   await expect(getButton(page, 'Subscribe')).toBeVisible();
   await captureScreen('paywall');
@@ -31,7 +23,7 @@ test('the Paywall with each store response', async ({ page, openApp, captureScre
   await expect(page.getByText(/waiting for approval/)).toBeVisible();
   await captureScreen('paywall-pending');
 
-  await page.evaluate(() => window.previewContext?.billing.setSubscription('yearly'));
+  await context.evaluate(({ billing }) => billing.setSubscription('yearly'));
   await pressButton(page, 'Manage');
   await expect(getButton(page, 'Manage subscription')).toBeVisible();
   await expect(page.getByText('Welcome to Rootkin Premium')).toBeHidden();

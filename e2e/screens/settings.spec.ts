@@ -29,11 +29,11 @@ test('Settings on the free plan', async ({ page, openApp, captureScreen }) => {
 });
 
 test('Delete all data', async ({ page, openApp, captureScreen, consoleErrors }) => {
-  await openApp({ scenario: 'free-limit' });
-  await page.evaluate(() => {
-    if (window.previewContext) {
-      window.previewContext.images.clearCaches = () => Promise.reject(new Error('EACCES'));
-    }
+  const context = await openApp({ scenario: 'free-limit' });
+  const cacheClearing = await context.evaluateHandle(({ images }) => {
+    const resolvers = Promise.withResolvers<undefined>();
+    images.clearCaches = () => resolvers.promise;
+    return resolvers;
   });
   await pressTab(page, 'Settings');
   await pressButton(page, 'Delete all data');
@@ -41,13 +41,16 @@ test('Delete all data', async ({ page, openApp, captureScreen, consoleErrors }) 
   await captureScreen('settings-delete-all');
 
   await pressButton(page, 'Delete everything');
+  await captureScreen('settings-delete-all-progress');
+
+  await cacheClearing.evaluate(({ reject }) => reject(new Error('EACCES')));
   await expect(page.getByText('Deleting didn’t finish')).toBeVisible();
   await captureScreen('settings-delete-all-incomplete');
   expect(consoleErrors.splice(0)).toEqual([expect.stringContaining('EACCES')]);
 });
 
 test('Settings and Export with Premium', async ({ page, openApp, captureScreen }) => {
-  await openApp({ scenario: 'sample', premium: '1', notifications: 'denied' });
+  const context = await openApp({ scenario: 'sample', premium: '1', notifications: 'denied' });
   await pressTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Send crash reports' }).click();
   await captureScreen('settings-premium');
@@ -55,17 +58,15 @@ test('Settings and Export with Premium', async ({ page, openApp, captureScreen }
   await pressButton(page, 'Export');
   await captureScreen('export');
 
-  await page.evaluate(() => {
-    if (window.previewContext) {
-      window.previewContext.archiver.zipDirectory = (_sourceDirectory, _zipPath, options) =>
-        new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve()));
-    }
+  await context.evaluate(({ archiver }) => {
+    archiver.zipDirectory = (_sourceDirectory, _zipPath, options) =>
+      new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve()));
   });
   await pressButton(page, 'Export photos');
   await captureScreen('export-progress');
   await pressButton(page, 'Cancel');
 
-  await page.evaluate(() => window.previewContext?.billing.setSubscription(null));
+  await context.evaluate(({ billing }) => billing.setSubscription(null));
   await expect(getButton(page, 'See Premium')).toBeVisible();
   await captureScreen('export-locked');
 });

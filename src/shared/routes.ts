@@ -28,7 +28,7 @@ export type StackParamList = {
   SpeciesStats: SpeciesIdentity;
   Paywall: undefined;
   Export: undefined;
-  Backup: undefined;
+  Backup: { scrollsToCopies: boolean } | undefined;
   About: undefined;
   LegalText: { topic: 'privacy' | 'terms' | 'credits' };
 };

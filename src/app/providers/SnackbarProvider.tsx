@@ -1,9 +1,9 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import {
   DismissSnackbarContext,
+  RegisterBottomBarContext,
   type ShowSnackbar,
   type SnackbarAction,
   SnackbarContext,
@@ -11,10 +11,9 @@ import {
 } from '../../shared/hooks/useSnackbar';
 import { useVoiceOverAnnouncement } from '../../shared/hooks/useVoiceOverAnnouncement';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../shared/theme/tokens';
+import { useSnackbarOffset } from './useSnackbarOffset';
 
 const DURATION_MILLISECONDS = 6000;
-/** Clears the tab bar and a form's submit bar. */
-const BOTTOM_OFFSET = 76;
 
 interface SnackbarMessage {
   sequenceNumber: number;
@@ -26,7 +25,7 @@ interface SnackbarMessage {
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const [snackbarHeight, setSnackbarHeight] = useState(0);
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const { bottomOffset, registerBottomBar } = useSnackbarOffset();
   const dismissSnackbar = useCallback(() => setMessage(null), []);
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
     setMessage((previous) => ({
@@ -41,7 +40,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
     <SnackbarContext value={showSnackbar}>
       <DismissSnackbarContext value={dismissSnackbar}>
         <SnackbarHeightContext value={message ? snackbarHeight : 0}>
-          {children}
+          <RegisterBottomBarContext value={registerBottomBar}>{children}</RegisterBottomBarContext>
         </SnackbarHeightContext>
       </DismissSnackbarContext>
       {message && (
@@ -52,7 +51,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           action={message.action && { ...message.action, contentStyle: styles.action }}
           onDismiss={() => setMessage((current) => (current === message ? null : current))}
           onLayout={(event) => setSnackbarHeight(event.nativeEvent.layout.height)}
-          wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+          wrapperStyle={{ paddingBottom: bottomOffset }}
           style={styles.snackbar}
         >
           {message.text}

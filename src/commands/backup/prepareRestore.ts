@@ -96,19 +96,18 @@ async function unpackBackup(
   };
 }
 
-/** Asks for a file and validates all of it, changing no data. Returns null when the user cancels. */
-export async function prepareRestore(
+async function pickAndUnpackBackup(
   context: AppContext,
-  options: ArchiveOptions = {},
+  options: ArchiveOptions,
 ): Promise<PreparedRestore | null> {
-  const { crashReporter, documentPicker, fileStorage, restoreMutex } = context;
+  const { crashReporter, documentPicker, fileStorage } = context;
   const zipPath = `${await prepareShareDirectory(fileStorage, 'restore')}/backup.zip`;
   if (!(await documentPicker.pickFile(zipPath))) {
     return null;
   }
   options.onProgress?.(0);
   try {
-    const restore = await restoreMutex.runExclusive(() => unpackBackup(context, zipPath, options));
+    const restore = await unpackBackup(context, zipPath, options);
     assertNotAborted(options.signal);
     return restore;
   } catch (error) {
@@ -120,4 +119,12 @@ export async function prepareRestore(
   } finally {
     await fileStorage.deletePath(zipPath).catch(crashReporter.recordError);
   }
+}
+
+/** Asks for a file and validates all of it, changing no data. Returns null when the user cancels. */
+export function prepareRestore(
+  context: AppContext,
+  options: ArchiveOptions = {},
+): Promise<PreparedRestore | null> {
+  return context.restoreMutex.runExclusive(() => pickAndUnpackBackup(context, options));
 }

@@ -1,5 +1,6 @@
 import {
   deleteCollectionRows,
+  hasForeignKeyViolation,
   insertCollectionRows,
   readCollection,
 } from '../../database/collectionRepository';
@@ -17,14 +18,22 @@ import type { AppContext } from '../AppContext';
 import { createId } from '../createId';
 import { getCurrentTimestamp } from '../currentTime';
 import { deriveStoredFields } from '../propagations/savePropagation';
+import { createBackupFileError } from './backupErrors';
 import { writeCollectionFiles } from './collectionFiles';
 import { getRestoreDirectory } from './restorePaths';
 
-export function insertRecords(transaction: SqlExecutor, records: CollectionRecords): Promise<void> {
-  return insertCollectionRows(transaction, {
+/** Checks the foreign keys itself: Android does not roll back a transaction whose COMMIT they fail. */
+export async function insertRecords(
+  transaction: SqlExecutor,
+  records: CollectionRecords,
+): Promise<void> {
+  await insertCollectionRows(transaction, {
     ...records,
     propagations: records.propagations.map(deriveStoredFields),
   });
+  if (await hasForeignKeyViolation(transaction)) {
+    throw createBackupFileError('danglingRecords', 'a record refers to a missing record');
+  }
 }
 
 /** Copies the current collection to a new restore point, unless it is empty. */

@@ -1,4 +1,3 @@
-import { hasForeignKeyViolation } from '../../database/collectionRepository';
 import { type CollectionRecords, hasParentCycle } from '../../domain/collection';
 import { PHOTO_DIRECTORY } from '../../domain/photo';
 import type { AppContext } from '../AppContext';
@@ -25,11 +24,6 @@ export async function validateRecords(
     throw createBackupFileError('parentCycle', 'a plant is its own ancestor');
   }
   await runWithScratchDatabase(context, (database) =>
-    database.runTransaction(async (transaction) => {
-      await insertRecords(transaction, records).catch(convertConstraintError);
-      if (await hasForeignKeyViolation(transaction)) {
-        throw createBackupFileError('danglingRecords', 'a record refers to a missing record');
-      }
-    }),
-  );
+    database.runTransaction((transaction) => insertRecords(transaction, records)),
+  ).catch(convertConstraintError);
 }

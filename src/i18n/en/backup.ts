@@ -12,7 +12,7 @@ export const backup = {
     action: 'Back up now',
     lockedAction: 'Unlock with Premium',
     progress: 'Making your backup',
-    done: 'Backup made. Check that the file arrived.',
+    done: 'Backup made. Check that it arrived.',
     doneWithMissing_one: 'Backup made. {{count}} photo was missing from this phone.',
     doneWithMissing_other: 'Backup made. {{count, number}} photos were missing from this phone.',
     failed: 'The backup couldn’t be made. Check your free storage and try again.',

@@ -15,6 +15,11 @@ export const DismissSnackbarContext = createContext<() => void>(() => undefined)
 /** The height of the visible snackbar, or 0. */
 export const SnackbarHeightContext = createContext(0);
 
+/** Keeps the snackbar above a bar of `height`, until the returned function is called. */
+export const RegisterBottomBarContext = createContext<((height: number) => () => void) | null>(
+  null,
+);
+
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }

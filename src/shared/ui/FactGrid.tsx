@@ -8,6 +8,8 @@ import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
 const MIN_CELL_WIDTH = 124;
+/** A longer value takes a whole row. */
+const MAX_HALF_ROW_VALUE_LENGTH = 20;
 const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 
 interface FactProps {
@@ -28,7 +30,11 @@ export function Fact({ icon, label, value, onPress }: FactProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const cellProps = {
     'aria-label': `${label}: ${value}`,
-    style: [styles.cell, { minWidth: MIN_CELL_WIDTH * Math.min(fontScale, 2) }],
+    style: [
+      styles.cell,
+      { minWidth: MIN_CELL_WIDTH * Math.min(fontScale, 2) },
+      value.length > MAX_HALF_ROW_VALUE_LENGTH && styles.wideCell,
+    ],
   };
   const content = (
     <>
@@ -71,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.cell,
     backgroundColor: colors.fill,
   },
+  wideCell: { flexBasis: '100%' },
   text: { flex: 1, marginLeft: SPACING.sm },
 }));

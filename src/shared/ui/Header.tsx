@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../theme/theme';
+import { createThemedStyles, useTheme } from '../theme/theme';
 import {
   COMPACT_MAX_FONT_SCALE,
   CONTROL_HEIGHT,
@@ -39,6 +39,7 @@ export function Header({
   children,
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const paddingTop = Math.max(useSafeAreaInsets().top + SPACING.xs, SPACING.md);
@@ -72,7 +73,7 @@ export function Header({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     zIndex: 1,
     gap: SPACING.sm,
@@ -80,6 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
+    boxShadow: `0 0 10px -2px ${colors.shadow}`,
   },
   titleRow: {
     flexDirection: 'row',
@@ -90,4 +92,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   // A search box is taller than the row, and must not change the header's height.
   titleContent: { flex: 1, marginVertical: (MIN_TARGET_SIZE - CONTROL_HEIGHT) / 2 },
-});
+}));

@@ -6,7 +6,7 @@ import { getUserMessage } from '../../../commands/UserFacingError';
 import type { Timestamp } from '../../../domain/localTime';
 import { useAbortableCommand } from '../../../shared/hooks/useAbortableCommand';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
-import { useTimestampFormatter } from '../../../shared/hooks/useTimestampFormatter';
+import { useLastBackupText } from '../../../shared/hooks/useLastBackupText';
 import { useStackNavigation } from '../../../shared/routes';
 import { ActionCard } from '../../../shared/ui/ActionCard';
 import { Button } from '../../../shared/ui/Button';
@@ -21,7 +21,7 @@ export function CreateBackupCard({ isPremium, lastBackupAt }: CreateBackupCardPr
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showSnackbar = useSnackbar();
-  const formatTimestamp = useTimestampFormatter();
+  const lastBackupText = useLastBackupText(lastBackupAt);
   const backupCommand = useAbortableCommand(createBackup);
 
   function showResult({ status, missingPhotoCount: count }: ArchiveResult): void {
@@ -43,11 +43,7 @@ export function CreateBackupCard({ isPremium, lastBackupAt }: CreateBackupCardPr
     <ActionCard
       icon="archive-arrow-up-outline"
       title={t('backup.create.title')}
-      status={
-        lastBackupAt
-          ? t('backup.create.lastBackup', { date: formatTimestamp(lastBackupAt) })
-          : t('backup.create.noBackup')
-      }
+      status={lastBackupText}
       description={t('backup.create.description')}
     >
       {isPremium ? (

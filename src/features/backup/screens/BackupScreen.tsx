@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { readIsPremium } from '../../../commands/premium/entitlement';
 import { listRestorePoints } from '../../../database/restorePointRepository';
 import { readSettings } from '../../../database/settingsRepository';
@@ -17,20 +18,27 @@ import { RestorePointCard } from '../components/RestorePointCard';
 
 const SKELETON_HEIGHTS = [200, 200];
 
-export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
+export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
   const overview = useDatabaseQuery(['backupOverview'], async ({ database, clock }) => ({
     isPremium: await readIsPremium(database, clock),
     settings: await readSettings(database),
     restorePoints: await listRestorePoints(database),
   }));
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToCopies({ nativeEvent }: LayoutChangeEvent): void {
+    if (route.params?.scrollsToCopies) {
+      scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    }
+  }
 
   return (
     <Screen>
       <Header title={t('backup.title')} leading="back" />
       <QueryContent query={overview} skeletonHeights={SKELETON_HEIGHTS} keepsContentOnError>
         {({ isPremium, settings, restorePoints }) => (
-          <ScreenScrollView>
+          <ScreenScrollView ref={scrollViewRef}>
             <CreateBackupCard isPremium={isPremium} lastBackupAt={settings.lastBackupAt} />
             <ActionCard
               icon="backup-restore"
@@ -43,7 +51,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
                 onRestored={() => navigation.popTo('Tabs', { screen: 'Home' })}
               />
             </ActionCard>
-            {restorePoints.length > 0 && <SectionHeading title={t('backup.copies.heading')} />}
+            {restorePoints.length > 0 && (
+              <View onLayout={scrollToCopies}>
+                <SectionHeading title={t('backup.copies.heading')} />
+              </View>
+            )}
             {restorePoints.map((restorePoint) => (
               <RestorePointCard key={restorePoint.id} restorePoint={restorePoint} />
             ))}

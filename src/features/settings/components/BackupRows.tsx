@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { findRestorePoint } from '../../../database/restorePointRepository';
 import type { Timestamp } from '../../../domain/localTime';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
-import { useTimestampFormatter } from '../../../shared/hooks/useTimestampFormatter';
+import { useLastBackupText } from '../../../shared/hooks/useLastBackupText';
 import { useStackNavigation } from '../../../shared/routes';
 import { LinkRow } from './LinkRow';
 
 export function BackupRows({ lastBackupAt }: { lastBackupAt: Timestamp | null }): ReactNode {
   const { t } = useTranslation();
-  const formatTimestamp = useTimestampFormatter();
+  const lastBackupText = useLastBackupText(lastBackupAt);
   const navigation = useStackNavigation();
   const { data: restorePoint } = useDatabaseQuery(['latestRestorePoint'], ({ database }) =>
     findRestorePoint(database),
@@ -20,11 +20,7 @@ export function BackupRows({ lastBackupAt }: { lastBackupAt: Timestamp | null })
       <LinkRow
         icon="backup-restore"
         label={t('backup.title')}
-        description={
-          lastBackupAt
-            ? t('backup.create.lastBackup', { date: formatTimestamp(lastBackupAt) })
-            : t('backup.create.noBackup')
-        }
+        description={lastBackupText}
         onPress={() => navigation.navigate('Backup')}
       />
       {restorePoint && restorePoint.kind !== 'undo' && (
@@ -32,7 +28,7 @@ export function BackupRows({ lastBackupAt }: { lastBackupAt: Timestamp | null })
           icon="undo-variant"
           label={t('settings.backup.undoRestore')}
           description={t('settings.backup.undoRestoreHint')}
-          onPress={() => navigation.navigate('Backup')}
+          onPress={() => navigation.navigate('Backup', { scrollsToCopies: true })}
         />
       )}
     </>

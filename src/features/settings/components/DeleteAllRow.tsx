@@ -56,7 +56,7 @@ export function DeleteAllRow(): ReactNode {
       )}
       {/* Not dismissable: a photo added during the deletion would lose its file. */}
       {state.step === 'deleting' && (
-        <AppDialog title={t('settings.deleteAll.deleting')}>
+        <AppDialog title={t('settings.deleteAll.deleting')} message={t('common.keepAppOpen')}>
           <ActivityIndicator aria-hidden size="large" color={colors.accent} />
         </AppDialog>
       )}
