@@ -103,7 +103,7 @@ export const detail = {
     undone: 'Back in your care',
   },
   move: {
-    message: 'The move is added to the timeline. To correct a mistake instead, use Edit.',
+    message: 'To correct a mistake, use Edit instead.',
     method: 'New medium',
     methodRequired: 'Choose the medium you moved it to.',
     date: 'When did you move it?',
@@ -137,6 +137,8 @@ export const detail = {
     title: 'Timeline',
     compare: 'Compare',
     segments: { all: 'All', photo: 'Photos', water: 'Water' },
+    waterLogCount_one: '{{count}} water change',
+    waterLogCount_other: '{{count, number}} water changes',
     photo: 'Photo',
     stages: {
       cutting: 'Cutting taken',

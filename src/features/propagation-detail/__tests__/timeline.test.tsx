@@ -51,6 +51,14 @@ describe('timeline', () => {
     expect(listTimelineLabels()).toEqual([expectedLabel]);
   });
 
+  it('counts the water changes in the Water segment', async () => {
+    await renderDetail({ lastWaterChange: '2027-03-04' });
+
+    await pressTab('Water');
+
+    expect(screen.getByText('1 water change')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Photos', 'water', 'No photos yet'],
     ['Water', 'water', 'No water changes yet'],

@@ -25,7 +25,7 @@ export const DetailContent = memo(function DetailContent({
   onOpenOverlay,
   onHeroHiddenChange,
 }: DetailContentProps): ReactNode {
-  const { propagation, photos, timeline } = detail;
+  const { propagation, photos, waterLogs, timeline } = detail;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const photoPicker = useAddPhotos(propagation.id);
   const [segment, setSegment] = useState<TimelineSegment>('all');
@@ -74,6 +74,7 @@ export const DetailContent = memo(function DetailContent({
             <TimelineHeading
               propagationId={propagation.id}
               photoCount={photos.length}
+              waterLogCount={waterLogs.length}
               segment={segment}
               onSelectSegment={selectSegment}
             />

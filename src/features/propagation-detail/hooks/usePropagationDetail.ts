@@ -13,7 +13,7 @@ import {
 } from '../../../domain/timeline';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 
-export interface PropagationDetail extends Pick<PropagationHistory, 'propagation' | 'photos'> {
+export interface PropagationDetail extends PropagationHistory {
   timeline: TimelineEntry[];
   /** The step that was recorded today. Queries read again at midnight, which clears it. */
   undoableEvent: StageEvent | null;
@@ -29,12 +29,11 @@ async function readPropagationDetail(
   if (!history) {
     return null;
   }
-  const { propagation, photos, stageEvents } = history;
+  const { propagation, stageEvents } = history;
   const { parentPlantId } = propagation;
   const promotedPlant = await findPromotedPlant(database, propagationId);
   return {
-    propagation,
-    photos,
+    ...history,
     timeline: buildTimeline(history),
     undoableEvent: findUndoableStageEvent(propagation, stageEvents, getCurrentDate(clock), clock),
     parentPlant: parentPlantId === null ? null : await findPlant(database, parentPlantId),

@@ -6,12 +6,13 @@ import { calculateAgeInDays, type Propagation } from '../../../../domain/propaga
 import { useCurrentDate } from '../../../../shared/hooks/useCurrentDate';
 import { WaterDueBadge } from '../../../../shared/propagations/WaterDueBadge';
 import { FIXED_COLORS } from '../../../../shared/theme/colors';
-import { RADIUS, SPACING } from '../../../../shared/theme/tokens';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Badge } from '../../../../shared/ui/Badge';
 
 /** A longer nickname is set in smaller type. */
 const MAX_TITLE_LENGTH = 24;
+const WIDTH_BESIDE_ILLUSTRATION = '62%';
 
 const SCRIM_COLOR = `${FIXED_COLORS.pictureBackground}AD`;
 /** The alpha is eased, because a linear fade shows its edges on a pale photo. */
@@ -23,23 +24,25 @@ const SCRIM_FADE_COLORS = [
   SCRIM_COLOR,
 ] as const;
 
+export type CaptionLayout = 'overPhoto' | 'besideIllustration' | 'belowIllustration';
+
 interface HeroCaptionProps {
   propagation: Propagation;
-  /** Over a photo the caption has a scrim. Otherwise it leaves room for the illustration. */
-  isOverPhoto: boolean;
+  layout: CaptionLayout;
 }
 
-export function HeroCaption({ propagation, isOverPhoto }: HeroCaptionProps): ReactNode {
+export function HeroCaption({ propagation, layout }: HeroCaptionProps): ReactNode {
   const { t } = useTranslation();
   const { nickname, species, location, nextWaterDue, failedDate, transferredDate } = propagation;
   const day = calculateAgeInDays(propagation, useCurrentDate());
+  const isOverPhoto = layout === 'overPhoto';
   return (
-    <View style={[styles.caption, !isOverPhoto && styles.besideIllustration]}>
-      <View style={[styles.badges, isOverPhoto && styles.besideViewerButton]}>
+    <View style={styles.caption}>
+      <View style={[styles.badges, topBadgeStyles[layout]]}>
         <Badge tone="onPicture" label={t('common.dayNumber', { day })} />
         {location !== null && <Badge tone="onPicture" icon="map-marker" label={location} />}
       </View>
-      <View>
+      <View style={layout === 'besideIllustration' && styles.besideIllustration}>
         <View style={styles.badges}>
           {isOverPhoto && <LinearGradient colors={SCRIM_FADE_COLORS} style={styles.scrimFade} />}
           {nextWaterDue && <WaterDueBadge nextWaterDue={nextWaterDue} upcomingTone="onPicture" />}
@@ -65,10 +68,15 @@ export function HeroCaption({ propagation, isOverPhoto }: HeroCaptionProps): Rea
   );
 }
 
+const topBadgeStyles = StyleSheet.create({
+  overPhoto: { marginRight: MIN_TARGET_SIZE },
+  besideIllustration: { width: WIDTH_BESIDE_ILLUSTRATION },
+  belowIllustration: { width: WIDTH_BESIDE_ILLUSTRATION, minHeight: 150 },
+});
+
 const styles = StyleSheet.create({
   caption: { flexGrow: 1, justifyContent: 'space-between' },
-  besideIllustration: { width: '62%' },
-  besideViewerButton: { width: '84%' },
+  besideIllustration: { width: WIDTH_BESIDE_ILLUSTRATION },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

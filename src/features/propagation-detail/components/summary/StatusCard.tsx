@@ -44,6 +44,6 @@ export function StatusCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.tile },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
 });

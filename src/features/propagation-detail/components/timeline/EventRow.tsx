@@ -14,6 +14,8 @@ import { Touchable } from '../../../../shared/ui/Touchable';
 import type { OpenOverlay } from '../../DetailOverlay';
 import { describeEvent } from './describeEvent';
 
+const ICON_SIZE = 32;
+
 interface EventRowProps {
   event: TimelineEvent;
   startDate: CalendarDate;
@@ -32,7 +34,11 @@ export function EventRow({ event, startDate, onOpenOverlay }: EventRowProps): Re
   const content = (
     <Card isMuted={event.kind === 'failure'} style={styles.card}>
       <View style={styles.titleRow}>
-        <IconCircle icon={icon} color={event.kind === 'stage' ? 'accent' : 'text'} />
+        <IconCircle
+          icon={icon}
+          size={ICON_SIZE}
+          color={event.kind === 'stage' ? 'accent' : 'text'}
+        />
         <View style={styles.title}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" color="secondaryText">
@@ -41,7 +47,7 @@ export function EventRow({ event, startDate, onOpenOverlay }: EventRowProps): Re
         </View>
         {overlay && <Icon name="dots-horizontal" color="secondaryText" />}
       </View>
-      {Boolean(text) && <AppText>{text}</AppText>}
+      {Boolean(text) && <AppText style={styles.text}>{text}</AppText>}
     </Card>
   );
 
@@ -64,7 +70,8 @@ export function EventRow({ event, startDate, onOpenOverlay }: EventRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.tile },
+  card: { gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.tile },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
+  text: { marginLeft: ICON_SIZE + SPACING.md },
 });

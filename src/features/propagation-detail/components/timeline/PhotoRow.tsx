@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { Photo } from '../../../../domain/photo';
 import type { Propagation } from '../../../../domain/propagation';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
@@ -11,6 +12,9 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
 import { Picture } from '../../../../shared/ui/Picture';
 import { Touchable } from '../../../../shared/ui/Touchable';
+
+/** A taller or wider photo is cropped to these limits. */
+const ASPECT_RATIO = { min: 1, max: 3 / 2 };
 
 interface PhotoRowProps {
   photo: Photo;
@@ -23,6 +27,7 @@ export function PhotoRow({ photo, propagation }: PhotoRowProps): ReactNode {
   const dayText = describeDay(photo.takenDate, propagation.startDate);
   const dateText = useFormatter().formatDate(photo.takenDate);
   const labelParts = [t('detail.timeline.photo'), dayText, dateText, photo.caption];
+  const aspectRatio = clamp(photo.width / photo.height, ASPECT_RATIO.min, ASPECT_RATIO.max);
   return (
     <Touchable
       testID="timeline-entry"
@@ -31,7 +36,11 @@ export function PhotoRow({ photo, propagation }: PhotoRowProps): ReactNode {
         navigation.navigate('PhotoViewer', { propagationId: propagation.id, photoId: photo.id })
       }
     >
-      <Picture photoUri={photo.localUri} illustration={propagation} style={styles.picture} />
+      <Picture
+        photoUri={photo.localUri}
+        illustration={propagation}
+        style={[styles.picture, { aspectRatio }]}
+      />
       <Card style={styles.panel}>
         <View style={styles.titleRow}>
           <AppText variant="cardTitle">{dayText}</AppText>
@@ -47,7 +56,6 @@ export function PhotoRow({ photo, propagation }: PhotoRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   picture: {
-    aspectRatio: 5 / 4,
     borderTopLeftRadius: RADIUS.tile,
     borderTopRightRadius: RADIUS.tile,
   },

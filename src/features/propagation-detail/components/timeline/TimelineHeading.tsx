@@ -13,6 +13,7 @@ export type TimelineSegment = (typeof SEGMENTS)[number];
 interface TimelineHeadingProps {
   propagationId: string;
   photoCount: number;
+  waterLogCount: number;
   segment: TimelineSegment;
   onSelectSegment: (segment: TimelineSegment) => void;
 }
@@ -20,16 +21,19 @@ interface TimelineHeadingProps {
 export function TimelineHeading({
   propagationId,
   photoCount,
+  waterLogCount,
   segment,
   onSelectSegment,
 }: TimelineHeadingProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const count = segment === 'water' ? waterLogCount : photoCount;
+  const countKey = segment === 'water' ? 'detail.timeline.waterLogCount' : 'common.photoCount';
   return (
     <>
       <SectionHeading
         title={t('detail.timeline.title')}
-        detail={photoCount > 0 ? t('common.photoCount', { count: photoCount }) : undefined}
+        detail={count > 0 ? t(countKey, { count }) : undefined}
         action={
           photoCount >= 2 && (
             <Button
