@@ -42,19 +42,15 @@ function rankEntries(scoredEntries: ScoredEntry[], exactEntry: SpeciesEntry | nu
 /** Returns the entries that `query` may mean, best first. docs/species.md lists the rules. */
 export function searchSpecies(query: string): SpeciesMatch[] {
   const index = getSpeciesIndex();
-  const queryWords = tokenizeName(query.trim().slice(0, MAX_QUERY_LENGTH)).slice(
-    0,
-    MAX_QUERY_WORD_COUNT,
-  );
+  const truncatedQuery = query.trim().slice(0, MAX_QUERY_LENGTH);
+  const queryWords = tokenizeName(truncatedQuery).slice(0, MAX_QUERY_WORD_COUNT);
   const scoredEntries = [queryWords, ...listSpacingVariants(index, queryWords)].flatMap((words) =>
     scoreEntries(index, words),
   );
+  const rankedEntries = rankEntries(scoredEntries, findSpeciesByName(query));
 
   const matchesById = new Map<number, SpeciesMatch>();
-  for (const { indexedEntry, matchedName } of rankEntries(
-    scoredEntries,
-    findSpeciesByName(query),
-  )) {
+  for (const { indexedEntry, matchedName } of rankedEntries) {
     const { entry } = indexedEntry;
     if (!matchesById.has(entry.id)) {
       matchesById.set(entry.id, { ...entry, matchedName });

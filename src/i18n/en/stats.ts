@@ -19,8 +19,7 @@ export const stats = {
     outcomes: '{{succeededCount, number}} established, {{failedCount, number}} failed',
     growing: '{{count, number}} still growing',
     transferred: '{{count, number}} given away or sold',
-    missingOutcomes_one: 'A rate shows once {{count}} more finishes',
-    missingOutcomes_other: 'A rate shows once {{count}} more finish',
+    missingOutcomes: 'Finish {{count}} more for a rate',
   },
   methods: {
     title: 'By method',

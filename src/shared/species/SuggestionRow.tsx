@@ -35,7 +35,11 @@ export function SuggestionRow({ suggestion, onPress }: SuggestionRowProps): Reac
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
       <View style={styles.names}>
-        <AppText variant="strong" isItalic={commonName === null && speciesKey !== null}>
+        <AppText
+          variant="strong"
+          isItalic={commonName === null && speciesKey !== null}
+          numberOfLines={2}
+        >
           {commonName ?? species}
         </AppText>
         {commonName !== null && (

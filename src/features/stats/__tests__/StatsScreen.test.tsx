@@ -46,7 +46,7 @@ describe('for a free user', () => {
   it('says how many more outcomes the overall rate needs', async () => {
     await openStats([SUCCEEDED]);
 
-    expect(screen.getByText('A rate shows once 2 more finish')).toBeOnTheScreen();
+    expect(screen.getByText('Finish 2 more for a rate')).toBeOnTheScreen();
   });
 
   it('renders no premium figure', async () => {

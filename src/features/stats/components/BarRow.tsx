@@ -37,26 +37,30 @@ export function BarRow({
   const { colors } = useTheme();
   const label = `${name}: ${[spokenValue, ...details].join(', ')}`;
   const rowProps = { 'aria-label': label, style: styles.row };
+  const detailText = (
+    <AppText variant="caption" color="secondaryText">
+      {details.join(' · ')}
+    </AppText>
+  );
   const content = (
     <>
-      <View style={styles.labels}>
-        <View style={[styles.text, details.length === 1 && styles.singleLine]}>
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-          {scientificName !== undefined && (
-            <AppText variant="detail" color="secondaryText" isItalic numberOfLines={1}>
-              {scientificName}
+      <View>
+        <View style={styles.titleRow}>
+          <View style={styles.title}>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
             </AppText>
-          )}
-          {details.length > 0 && (
-            <AppText variant="caption" color="secondaryText">
-              {details.join(' · ')}
-            </AppText>
-          )}
+            {details.length === 1 && detailText}
+          </View>
+          <AppText variant="strong">{value}</AppText>
+          {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
         </View>
-        <AppText variant="strong">{value}</AppText>
-        {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
+        {scientificName !== undefined && (
+          <AppText variant="detail" color="secondaryText" isItalic>
+            {scientificName}
+          </AppText>
+        )}
+        {details.length > 1 && detailText}
       </View>
       <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
         <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.fill} />
@@ -78,9 +82,9 @@ export function BarRow({
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flex: 1 },
-  singleLine: {
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  title: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { MONTHLY_SERIES, type MonthlyCounts } from '../../../domain/statisticsByMonth';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
@@ -12,8 +12,8 @@ import { useSeriesColors } from '../hooks/useSeriesColors';
 
 const BAR_HEIGHT = { min: 2, max: 88 };
 const BAR_RADIUS = 5;
-/** A bar is as wide as two digits. With larger counts, the legend gives the figures. */
-const MAX_LABELLED_COUNT = 99;
+/** A bar is as wide as one or two digits. With longer counts, the legend gives the figures. */
+const MIN_WINDOW_WIDTH_FOR_TWO_DIGITS = 360;
 
 interface MonthColumnProps {
   counts: MonthlyCounts;
@@ -31,10 +31,11 @@ interface BarProps {
 
 function Bar({ count, maxCount, color }: BarProps): ReactNode {
   const styles = useStyles();
+  const maxDigitCount = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_TWO_DIGITS ? 1 : 2;
   const height = Math.max(BAR_HEIGHT.min, (BAR_HEIGHT.max * count) / maxCount);
   return (
     <View style={styles.bar}>
-      {maxCount <= MAX_LABELLED_COUNT && (
+      {String(maxCount).length <= maxDigitCount && (
         <AppText variant="caption" allowFontScaling={false} isCentered style={styles.count}>
           {count}
         </AppText>
