@@ -86,7 +86,7 @@ export const INTERACTIONS = {
   'Add form': ADD_FORM,
   'Add form: species': [...ADD_FORM, typeText('Species', 'monstera')],
   'Add form: location': [...ADD_FORM_DETAILS, typeText('Location', 'shelf')],
-  'Add form: parent plants': [...ADD_FORM_DETAILS, pressElement(/^Parent plant/)],
+  'Add form: parent plants': [...ADD_FORM_DETAILS, pressElement(/^Parent plant: /)],
   Plants: PLANTS,
   'Plants: search': PLANT_SEARCH,
   Plant: ROOT_PLANT,
