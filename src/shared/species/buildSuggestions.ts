@@ -41,8 +41,12 @@ function createFreeTextSuggestion({ species }: SpeciesIdentity): Suggestion {
 }
 
 function removeDuplicates(suggestions: Suggestion[]): Suggestion[] {
-  const keys = suggestions.map(({ species }) => normalizeText(species));
-  return suggestions.filter(({ species }, index) => keys.indexOf(normalizeText(species)) === index);
+  const firstByKey = new Map<string, Suggestion>();
+  for (const suggestion of suggestions) {
+    const key = normalizeText(suggestion.species);
+    firstByKey.set(key, firstByKey.get(key) ?? suggestion);
+  }
+  return [...firstByKey.values()];
 }
 
 /** Orders the entry that `query` names exactly, then the user's own species, then the rest. */
@@ -55,9 +59,10 @@ export function buildSuggestions(
   const listSuggestions = matches.map((match) =>
     createListSuggestion(match, usedKeys.has(match.id)),
   );
+  const normalizedQuery = normalizeText(query);
   const freeTextSuggestions = usedSpecies
+    .filter(({ species }) => containsEveryWord(normalizeText(species), normalizedQuery))
     .filter((used) => findSpecies(used) === null)
-    .filter(({ species }) => containsEveryWord(normalizeText(species), normalizeText(query)))
     .map(createFreeTextSuggestion);
   const usedSuggestions = removeDuplicates([
     ...listSuggestions.filter(({ isUsedBefore }) => isUsedBefore),

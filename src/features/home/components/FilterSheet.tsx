@@ -12,6 +12,9 @@ import type { IconName } from '../../../shared/ui/Icon';
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
 import { toggleValue } from '../toggleValue';
 
+/** Every chip is mounted. Search finds a location that is used too rarely to have one. */
+const MAX_LOCATION_COUNT = 60;
+
 interface FilterFieldProps<Value> {
   label: string;
   values: readonly Value[];
@@ -62,8 +65,9 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
+  const mostUsedLocations = useLocations().slice(0, MAX_LOCATION_COUNT);
   // A selected location stays listed after its last propagation has moved.
-  const locations = [...new Set([...useLocations(), ...filters.locations])];
+  const locations = [...new Set([...mostUsedLocations, ...filters.locations])];
   return (
     <Sheet title={t('home.filters.title')} onClose={onClose}>
       <FilterField

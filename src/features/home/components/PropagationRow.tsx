@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -54,6 +55,11 @@ function WaterButton({ propagation, guardWaterTap }: WaterButtonProps): ReactNod
   );
 }
 
+/** A write that moves one card gives each card after it a new `propagation` with equal values. */
+function arePropsEqual(previous: PropagationRowProps, next: PropagationRowProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
 export const PropagationRow = memo(function PropagationRow({
   propagation,
   isDue,
@@ -86,7 +92,7 @@ export const PropagationRow = memo(function PropagationRow({
       />
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.sm },
