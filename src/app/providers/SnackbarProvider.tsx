@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import {
   DismissSnackbarContext,
   RegisterBottomBarContext,
@@ -14,6 +15,8 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../shared/theme/tokens';
 import { useSnackbarOffset } from './useSnackbarOffset';
 
 const DURATION_MILLISECONDS = 6000;
+/** The action can appear under a finger, where the second tap of a double tap would press it. */
+const ACTION_DELAY_MILLISECONDS = 300;
 
 interface SnackbarMessage {
   sequenceNumber: number;
@@ -34,6 +37,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
       action,
     }));
   }, []);
+  const isActionHidden = useDebouncedValue(message, ACTION_DELAY_MILLISECONDS) !== message;
   useVoiceOverAnnouncement(message?.text);
 
   return (
@@ -48,7 +52,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           key={message.sequenceNumber}
           visible
           duration={DURATION_MILLISECONDS}
-          action={message.action && { ...message.action, contentStyle: styles.action }}
+          action={
+            message.action && {
+              ...message.action,
+              'aria-hidden': isActionHidden,
+              style: isActionHidden && styles.hiddenAction,
+              contentStyle: styles.action,
+            }
+          }
           onDismiss={() => setMessage((current) => (current === message ? null : current))}
           onLayout={(event) => setSnackbarHeight(event.nativeEvent.layout.height)}
           wrapperStyle={{ paddingBottom: bottomOffset }}
@@ -64,4 +75,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 const styles = StyleSheet.create({
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
   action: { minHeight: MIN_TARGET_SIZE },
+  hiddenAction: { opacity: 0, pointerEvents: 'none' },
 });

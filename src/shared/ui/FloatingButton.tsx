@@ -38,6 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     right: SPACING.lg,
     borderRadius: RADIUS.round,
-    boxShadow: `0 6px 16px ${colors.shadow}`,
+    // The ring separates it from buttons of the same colour that scroll under it.
+    boxShadow: `0 0 0 3px ${colors.page[1]}, 0 6px 16px ${colors.shadow}`,
   },
 }));

@@ -64,7 +64,8 @@ export function CommandForm<Values extends FieldValues, Result>({
       >
         {children}
       </FormLayout>
-      {discardDialog}
+      {/* A save that has started cannot be discarded. */}
+      {!save.isPending && discardDialog}
     </FormProvider>
   );
 }
