@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 import type { TestContext } from '../createTestContext';
 import { renderApp } from '../renderApp';
@@ -114,4 +114,10 @@ export async function prepareInteraction(context: TestContext, steps: readonly S
     await step(context)();
   }
   return requireValue(steps.at(-1))(context);
+}
+
+/** Leaves no work of this app pending for the next launch. */
+export async function quitApp() {
+  cleanup();
+  await jest.runOnlyPendingTimersAsync();
 }

@@ -1,8 +1,7 @@
-import { cleanup } from '@testing-library/react-native';
 import { seedGeneratedCollection } from '../../dev/seeding/seedGeneratedCollection';
 import { createSeededContext } from '../createSeededContext';
 import { createTestContext } from '../createTestContext';
-import { INTERACTIONS, prepareInteraction, type Step } from './interactions';
+import { INTERACTIONS, prepareInteraction, quitApp, type Step } from './interactions';
 import { interceptStatements, type Statement } from './interceptStatements';
 
 /** The Export screen shows this total. SQLite counts index entries, and reads no row. */
@@ -20,7 +19,7 @@ async function recordStatements(steps: readonly Step[], propagationCount: number
   const runLastStep = await prepareInteraction(context, steps);
   const startIndex = statements.length;
   await runLastStep();
-  cleanup();
+  await quitApp();
   return statements.slice(startIndex);
 }
 
