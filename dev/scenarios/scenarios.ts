@@ -1,39 +1,10 @@
-import { getCurrentDate } from '../../src/commands/currentTime';
-import { addCalendarDays } from '../../src/domain/calendarDate';
 import { FREE_PROPAGATION_LIMIT } from '../../src/domain/entitlement';
 import { seedGeneratedCollection } from '../seeding/seedGeneratedCollection';
-import {
-  type SeedContext,
-  seedPlant,
-  seedPropagations,
-  seedUnreadableDatabase,
-} from '../seeding/seedRecords';
+import { type SeedContext, seedUnreadableDatabase } from '../seeding/seedRecords';
 import { seedSampleScenario } from './sample/seedSampleScenario';
+import { seedFullTimeline } from './seedFullTimeline';
 import { seedLargeTrees } from './seedLargeTrees';
-
-const LONGEST_NAME = 'Grandmother’s variegated pothos from the north kitchen shelf';
-const LONGEST_SPECIES =
-  'Philodendron hederaceum var. oxycardium ‘Extraordinarily Variegated Silver Stripe’ × Philodendron erubescens ‘Princess’';
-
-async function seedLongNames(context: SeedContext): Promise<void> {
-  const today = getCurrentDate(context.clock);
-  const plant = await seedPlant(context, { name: LONGEST_NAME, species: LONGEST_SPECIES });
-  const fields = {
-    nickname: LONGEST_NAME,
-    species: LONGEST_SPECIES,
-    location: LONGEST_NAME,
-    notes: `${LONGEST_SPECIES}\n${LONGEST_SPECIES}`,
-    parentPlantId: plant.id,
-    startDate: addCalendarDays(today, -400),
-    rootDate: addCalendarDays(today, -280),
-  };
-  await seedPropagations(context, [
-    fields,
-    { ...fields, method: 'air_layering', establishedDate: today },
-    { ...fields, method: 'air_layering', establishedDate: today, transferredDate: today },
-    { ...fields, method: 'air_layering', failedDate: today, failureReason: 'no_growth' },
-  ]);
-}
+import { seedLongNames } from './seedLongNames';
 
 /** Each fills an empty installation. */
 export const SCENARIOS = {
@@ -41,6 +12,7 @@ export const SCENARIOS = {
   sample: seedSampleScenario,
   'free-limit': (context) =>
     seedGeneratedCollection(context, { propagationCount: FREE_PROPAGATION_LIMIT }),
+  'full-timeline': seedFullTimeline,
   large: (context) => seedGeneratedCollection(context, { propagationCount: 5000 }),
   'large-trees': seedLargeTrees,
   'long-names': seedLongNames,

@@ -18,6 +18,15 @@ function deleteStoredPhotoFiles(page: Page) {
   return page.evaluate(() => window.previewContext?.fileStorage.deletePath('/documents/photos'));
 }
 
+/** Changes the stored rows while a screen is open, and refreshes that screen. */
+function executeSql(page: Page, sql: string) {
+  return page.evaluate(async (statement) => {
+    const { database, changeListeners } = window.previewContext as PreviewContext;
+    await database.executeStatement(statement);
+    changeListeners.forEach((listener) => listener());
+  }, sql);
+}
+
 test('adding photos', async ({ page, openApp, captureScreen }) => {
   await openApp({ scenario: 'sample', camera: 'denied' });
   await openPropagation(page, 'Kitchen pothos');
@@ -52,6 +61,24 @@ test('progress of a batch', async ({ page, openApp, captureScreen }) => {
   await captureScreen('photos-progress');
 });
 
+test('200 photos', async ({ page, openApp, captureScreen }) => {
+  await openApp({ scenario: 'full-timeline' });
+  await openPropagation(page, 'Daily pothos');
+  await pressButton(page, 'Add photo');
+  await captureScreen('photos-limit');
+
+  await pressButton(page, 'OK');
+  await pressButton(page, 'Root Reveal');
+  await captureScreen('reveal-200-photos');
+
+  await pressTab(page, 'Before and after');
+  await captureScreen('reveal-before-cutting');
+
+  await pressButton(page, /^Before: /);
+  await captureScreen('reveal-choose-200-photos');
+  expect(await page.getByRole('radio').count()).toBeLessThan(60);
+});
+
 test('Photo Viewer', async ({ page, openApp, captureScreen }) => {
   await openApp({ scenario: 'sample' });
   await openPropagation(page, 'Kitchen pothos');
@@ -82,6 +109,10 @@ test('Compare', async ({ page, openApp, captureScreen }) => {
 
   await pressButton(page, /^Before: /);
   await captureScreen('compare-choose');
+
+  await executeSql(page, 'DELETE FROM photos');
+  await expect(page.getByText('It takes two photos')).toBeVisible();
+  await captureScreen('compare-too-few');
 });
 
 test('Root Reveal', async ({ page, openApp, captureScreen }) => {
@@ -98,6 +129,13 @@ test('Root Reveal', async ({ page, openApp, captureScreen }) => {
   await openPropagation(page, 'Desk tip 2');
   await pressButton(page, 'Root Reveal');
   await captureScreen('reveal-illustration');
+
+  await executeSql(
+    page,
+    "UPDATE propagations SET stage = 'cutting', rootDate = NULL WHERE nickname = 'Desk tip 2'",
+  );
+  await expect(page.getByText('No roots yet')).toBeVisible();
+  await captureScreen('reveal-no-roots');
 });
 
 test('missing files', async ({ page, openApp, captureScreen }) => {

@@ -36,7 +36,10 @@ test('the Plants tab and a plant page', async ({ page, openApp, captureScreen })
 
   await pressButton(page, 'Edit');
   await captureScreen('plant-edit');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Change photo');
+  await captureScreen('plant-change-photo');
+  await pressButton(page, 'Remove photo');
+  await pressButton(page, 'Save plant');
   await pressButton(page, 'More actions');
   await captureScreen('plant-menu');
   await pressButton(page, 'Close');
@@ -82,6 +85,14 @@ test('the parent plant picker', async ({ page, openApp, captureScreen }) => {
   await expect(getButton(page, 'Parent plant: Gran’s fig')).toBeVisible();
 });
 
+test('the parent plant picker without plants', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await pressButton(page, 'Add a cutting');
+  await pressButton(page, 'More details');
+  await pressButton(page, 'Parent plant: No parent');
+  await captureScreen('parent-picker-empty');
+});
+
 test('long plant names', async ({ page, openApp, captureScreen }) => {
   await openApp({ scenario: 'long-names' });
   await pressTab(page, 'Plants');
@@ -90,6 +101,9 @@ test('long plant names', async ({ page, openApp, captureScreen }) => {
   await captureScreen('plant-tree-long-names');
   await pressTab(page, 'Cuttings');
   await captureScreen('plant-cuttings-long-names');
+  await pressButton(page, 'Take a cutting');
+  await pressButton(page, /^Parent plant: /);
+  await captureScreen('parent-picker-long-names');
 });
 
 test('large family trees', async ({ page, openApp, captureScreen }) => {

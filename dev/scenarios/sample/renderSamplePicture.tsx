@@ -68,10 +68,8 @@ function WindowsillScene(scene: SampleScene): ReactNode {
       {BOKEH_CIRCLES.map((circle) => (
         <circle key={circle.cx} {...circle} fill="url(#glow)" />
       ))}
-      <path d="M6 0V244H264V0M0 44H270" fill="none" stroke="#1F2B2B" strokeWidth={12} />
-      <rect y={248} width={270} height={48} fill="url(#sill)" />
-      <rect y={296} width={270} height={64} fill="#26332F" />
-      <rect y={296} width={270} height={13} fill="#563E2D" />
+      <rect y={240} width={270} height={10} fill="#1F2B2B" />
+      <rect y={248} width={270} height={112} fill="url(#sill)" />
       <ellipse cx={128} cy={267} rx={44} ry={6} opacity={0.25} />
       <g transform="translate(35 82)" fill="none" strokeLinecap="round">
         <Subject {...scene} />

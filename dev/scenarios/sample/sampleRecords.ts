@@ -40,9 +40,9 @@ const PROPAGATION_BOX = 'Prop box';
 export const SAMPLE_PLANTS = [
   { name: 'Big Monty', species: MONSTERA, hasPhoto: true },
   { name: 'Hall pothos', species: POTHOS, hasPhoto: true },
+  { name: 'Desk pothos', species: POTHOS, hasPhoto: true },
   { name: 'Wax plant', species: HOYA, hasPhoto: false },
   { name: 'Rubber tree', species: RUBBER_TREE, hasPhoto: false },
-  { name: 'Desk pothos', species: POTHOS, hasPhoto: true },
   { name: 'Rosemary', species: ROSEMARY, hasPhoto: false },
 ];
 
