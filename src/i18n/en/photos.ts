@@ -37,14 +37,14 @@ export const photos = {
   limit: {
     title: 'This timeline is full',
     message: 'A cutting holds up to {{limit}} photos. Delete some to make room for new ones.',
-    remaining: 'Pick up to {{remainingCount}}. A cutting holds {{limit}} photos.',
+    remaining: 'Room for {{remainingCount}} more ({{limit}} per cutting)',
   },
   viewer: {
     position: 'Photo {{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
     addCaption: 'Add a caption',
-    missingFile: 'Its file is no longer on this phone. A backup that has it can bring it back.',
+    missingFile: 'It’s no longer on this phone. Restoring a backup may bring it back.',
   },
   edit: {
     title: 'Edit caption and date',

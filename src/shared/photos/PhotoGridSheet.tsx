@@ -2,10 +2,10 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../domain/photo';
+import type { Propagation } from '../../domain/propagation';
 import { SPACING } from '../theme/tokens';
 import { Sheet } from '../ui/overlays/Sheet';
 import { PhotoOption } from './PhotoOption';
-import type { PhotoHistory } from './usePhotoHistory';
 
 const COLUMN_COUNT = 3;
 /** Below one third, because Yoga wraps a row whose floating-point widths sum to over 100%. */
@@ -13,8 +13,10 @@ const COLUMN_WIDTH = '33.3%';
 /** Up to this many photos, the sheet is only as tall as its grid. */
 const MAX_UNVIRTUALIZED_COUNT = 9;
 
-interface PhotoGridSheetProps extends PhotoHistory {
+interface PhotoGridSheetProps {
   title: string;
+  propagation: Propagation;
+  photos: readonly Photo[];
   selectedPhotoId: string;
   disabledPhotoId: string;
   onSelect: (photo: Photo) => void;

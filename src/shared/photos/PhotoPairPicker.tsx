@@ -64,7 +64,8 @@ function SidePicker({
         <PhotoGridSheet
           title={t(`photos.pair.${side}.choose`)}
           propagation={propagation}
-          photos={photos}
+          // Each grid starts with the default photo of its side.
+          photos={side === 'before' ? photos : photos.toReversed()}
           selectedPhotoId={photo.id}
           disabledPhotoId={otherPhoto.id}
           onSelect={selectPhoto}

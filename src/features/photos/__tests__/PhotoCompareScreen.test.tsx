@@ -44,6 +44,14 @@ it('keeps the earlier photo on the Before side', async () => {
   expect(screen.getByRole('button', { name: 'After: Day 5, 6 Apr' })).toBeOnTheScreen();
 });
 
+it.each(['Before', 'After'])('starts the %s grid with its default photo', async (side) => {
+  await openCompare([0, 5, 17]);
+
+  await pressButton(new RegExp(`^${side}: `));
+
+  expect(screen.getAllByRole('radio')[0]).toBeChecked();
+});
+
 it('disables the photo that the other side shows', async () => {
   await openCompare([0, 5, 17]);
 

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FIXED_COLORS } from '../../../shared/theme/colors';
-import { MIN_TARGET_SIZE, RADIUS } from '../../../shared/theme/tokens';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../shared/theme/tokens';
 import { IconCircle } from '../../../shared/ui/IconCircle';
 
 const INITIAL_PERCENT = 50;
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   divider: {
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingBottom: 2 * RADIUS.card,
+    paddingBottom: RADIUS.card + SPACING.md,
     borderRightWidth: 2,
     borderColor: FIXED_COLORS.onPicture,
   },

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
-    backgroundColor: FIXED_COLORS.scrim,
+    backgroundColor: FIXED_COLORS.pictureBackground,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   day: { flex: 1 },

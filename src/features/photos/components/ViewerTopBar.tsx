@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
-    backgroundColor: FIXED_COLORS.scrim,
+    backgroundColor: FIXED_COLORS.pictureBackground,
   },
   text: { flex: 1, marginLeft: SPACING.xs },
 });

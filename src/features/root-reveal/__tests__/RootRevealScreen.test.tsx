@@ -36,6 +36,14 @@ describe('the card', () => {
     expect(screen.getByText('1 Apr – 13 Apr')).toBeOnTheScreen();
   });
 
+  it('omits the year from a date in an earlier year', async () => {
+    await openPhotoTimeline([], { startDate: '2026-12-21', rootDate: '2027-01-02' });
+
+    await pressButton('Root Reveal');
+
+    expect(screen.getByText('21 Dec – 2 Jan')).toBeOnTheScreen();
+  });
+
   it('uses the singular for 1 day', async () => {
     await openRootReveal([], '2027-04-02');
 

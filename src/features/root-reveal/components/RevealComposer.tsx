@@ -32,7 +32,7 @@ export function RevealComposer({
   const { t } = useTranslation();
   const { propagation, photos } = history;
   const showSnackbar = useSnackbar();
-  const sharing = useCommand(shareRootReveal);
+  const sharing = useCommand(shareRootReveal, { playsHaptic: false });
   const { openPicker, overlays } = useAddPhotos(propagation.id);
   const cardRef = useRef<View>(null);
   const [isCardReady, setIsCardReady] = useState(false);
