@@ -24,7 +24,7 @@ export const plants = {
     addTitle: 'New plant',
     editTitle: 'Edit plant',
     name: 'Name',
-    namePlaceholder: 'Such as Hall pothos',
+    namePlaceholder: 'Hall pothos, Gran’s fig…',
     save: 'Save plant',
   },
   parent: {
@@ -32,7 +32,7 @@ export const plants = {
     none: 'No parent',
     create: 'New plant',
     createHint: 'You can add its photo later, in Plants.',
-    empty: 'Add the plant this cutting came from, and it starts a family tree.',
+    empty: 'Add the plant this cutting came from to start a family tree.',
     noMatch: 'No plants match. Choose New plant to add it.',
   },
   page: {
@@ -80,9 +80,9 @@ export const plants = {
     title: 'Delete {{name}}?',
     message_zero: 'It has no cuttings to unlink. This can’t be undone.',
     message_one:
-      'Its {{count}} cutting will be unlinked, and will stay in your records. This can’t be undone.',
+      'Its {{count}} cutting will be unlinked but kept in your records. This can’t be undone.',
     message_other:
-      'Its {{count, number}} cuttings will be unlinked, and will stay in your records. This can’t be undone.',
+      'Its {{count, number}} cuttings will be unlinked but kept in your records. This can’t be undone.',
     done: 'Plant deleted',
   },
   errors: {

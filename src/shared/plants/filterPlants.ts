@@ -1,16 +1,20 @@
 import type { PlantSummary } from '../../domain/plant';
-import { normalizeText } from '../../domain/text';
-import { findSpeciesById, listSpeciesNames } from '../../species/speciesCatalog';
+import { containsEveryWord, normalizeText } from '../../domain/text';
+import { listSearchableNames } from '../../species/speciesCatalog';
 
-function getCatalogText({ speciesKey }: PlantSummary): string {
-  const entry = speciesKey === null ? null : findSpeciesById(speciesKey);
-  return entry ? normalizeText(listSpeciesNames(entry).join(' ')) : '';
+function getSearchableText({ name, species, speciesKey }: PlantSummary): string {
+  const speciesNames = species === null ? [] : listSearchableNames({ species, speciesKey });
+  return normalizeText([name, ...speciesNames].join(' '));
 }
 
 /** Keeps the plants that have every word of `query` in their name or a name of their species. */
-export function filterPlants(plants: readonly PlantSummary[], query: string): PlantSummary[] {
-  const words = normalizeText(query).split(' ');
-  return plants.filter((plant) =>
-    words.every((word) => plant.searchText.includes(word) || getCatalogText(plant).includes(word)),
-  );
+export function filterPlants(
+  plants: readonly PlantSummary[],
+  query: string,
+): readonly PlantSummary[] {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === '') {
+    return plants;
+  }
+  return plants.filter((plant) => containsEveryWord(getSearchableText(plant), normalizedQuery));
 }

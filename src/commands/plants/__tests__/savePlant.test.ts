@@ -22,6 +22,12 @@ describe('createPlant', () => {
     ]);
   });
 
+  it('replaces a pasted line break in the name with a space', async () => {
+    const { plant } = await createPlant(context, { ...FIELDS, name: 'Big\nMonty' });
+
+    expect(plant.name).toBe('Big Monty');
+  });
+
   it('counts the name limit in code points', async () => {
     const { plant } = await createPlant(context, { ...FIELDS, name: '🌱'.repeat(60) });
 

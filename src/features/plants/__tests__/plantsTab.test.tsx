@@ -35,6 +35,16 @@ it('mounts only the first cards of 200 plants', async () => {
   expect(listCardLabels().length).toBeLessThan(50);
 });
 
+it('sorts the numbers in names by value', async () => {
+  const context = await createTestContext();
+  await seedPlant(context, { name: 'Basil 39' });
+  await seedPlant(context, { name: 'Basil 4' });
+
+  await renderPlantsTab(context);
+
+  expect(listCardLabels()).toEqual(['Basil 4, No cuttings', 'Basil 39, No cuttings']);
+});
+
 it('finds a plant by a common name of its species', async () => {
   const context = await createTestContext();
   const species = 'Epipremnum aureum';

@@ -23,6 +23,8 @@ export function describeCuttingCount(count: number): string {
 }
 
 export function PlantCard({ plant, isCompact = false }: PlantCardProps): ReactNode {
+  // The plant page has its own message for a count of 0.
+  const showsCount = isCompact || plant.cuttingCount > 0;
   return (
     <>
       <Picture
@@ -48,12 +50,14 @@ export function PlantCard({ plant, isCompact = false }: PlantCardProps): ReactNo
             {plant.species}
           </AppText>
         )}
-        <View style={styles.countRow}>
-          <Icon name="content-cut" size={14} color="secondaryText" />
-          <AppText variant="detail" color="secondaryText" style={styles.count}>
-            {describeCuttingCount(plant.cuttingCount)}
-          </AppText>
-        </View>
+        {showsCount && (
+          <View style={styles.countRow}>
+            <Icon name="content-cut" size={14} color="secondaryText" />
+            <AppText variant="detail" color="secondaryText" style={styles.count}>
+              {describeCuttingCount(plant.cuttingCount)}
+            </AppText>
+          </View>
+        )}
       </Card>
     </>
   );
