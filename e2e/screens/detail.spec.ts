@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { test } from '../fixtures';
-import { enterText, openPropagation, pressButton, pressTab } from '../userActions';
+import type { PreviewContext } from '../../dev/preview/createPreviewContext';
+import { expect, test } from '../fixtures';
+import { enterText, getButton, openPropagation, pressButton, pressTab } from '../userActions';
 
 /** Home mounts only its visible cards, so this finds the others through its search. */
 async function findAndOpenPropagation(page: Page, nickname: string) {
@@ -85,6 +86,16 @@ test('from Cutting to a plant', async ({ page, openApp, captureScreen }) => {
 
   await chooseMenuAction(page, 'Delete');
   await captureScreen('detail-delete');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Now a plant: Basil');
+  await pressButton(page, 'Take a cutting');
+  await pressButton(page, 'Save cutting');
+  await getButton(page, 'Parent plant: Basil').waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await chooseMenuAction(page, 'Undo Established');
+  await captureScreen('detail-undo-refused');
 });
 
 test('notes and moves', async ({ page, openApp, captureScreen }) => {
@@ -101,7 +112,11 @@ test('notes and moves', async ({ page, openApp, captureScreen }) => {
 
   await pressButton(page, /^Note, /);
   await captureScreen('detail-note-menu');
+  await pressButton(page, 'Edit note');
+  await enterText(page, 'Note', 'Trimmed two soft roots.');
   await pressButton(page, 'Close');
+  await captureScreen('detail-note-discard');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, /^Moved from Water to LECA/);
   await captureScreen('detail-move-removal');
@@ -121,6 +136,9 @@ test('endings', async ({ page, openApp, captureScreen }) => {
   await captureScreen('detail-failure-sheet');
   await pressButton(page, 'Mark as failed');
   await captureScreen('detail-failed');
+  await pressButton(page, 'Change the reason or date');
+  await captureScreen('detail-failure-correction');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Reopen');
 
   await chooseMenuAction(page, 'Given away or sold');
@@ -128,6 +146,50 @@ test('endings', async ({ page, openApp, captureScreen }) => {
   await enterText(page, 'Note (optional)', 'To Maya, at the spring swap');
   await pressButton(page, 'Save');
   await captureScreen('detail-transferred');
+});
+
+test('missing photo files', async ({ page, openApp, captureScreen }) => {
+  await openApp({ scenario: 'sample' });
+  await page.evaluate(() => window.previewContext?.fileStorage.deletePath('/documents/photos'));
+  await openPropagation(page, 'Kitchen pothos');
+  await expect(page.getByRole('img', { name: 'Photo missing' }).first()).toBeVisible();
+  await captureScreen('detail-missing-photo');
+
+  await scrollToOffset(page, 700);
+  await captureScreen('detail-missing-photo-timeline');
+});
+
+test('a record deleted from another screen', async ({ page, openApp, captureScreen }) => {
+  await openApp({ scenario: 'sample' });
+  await openPropagation(page, 'Kitchen pothos');
+  await pressButton(page, 'Parent plant: Hall pothos');
+  await pressTab(page, 'Cuttings');
+  await openPropagation(page, 'Kitchen pothos');
+  await chooseMenuAction(page, 'Delete');
+  await pressButton(page, 'Delete cutting');
+  await getButton(page, 'Take a cutting').waitFor();
+  await pressButton(page, 'Back');
+  await expect(page.getByText('This cutting is gone')).toBeVisible();
+  await captureScreen('detail-deleted');
+});
+
+test('loading and a failed load', async ({ page, openApp, captureScreen, consoleErrors }) => {
+  await openApp({ scenario: 'long-names' });
+  await getButton(page, /^Grandmother/).waitFor();
+  await page.evaluate(() => {
+    const { database } = window.previewContext as PreviewContext;
+    database.selectRows = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await openPropagation(page, 'Grandmother');
+  await captureScreen('detail-load-failed');
+  expect(consoleErrors.splice(0)).toEqual([expect.stringContaining('disk I/O error')]);
+
+  await page.evaluate(() => {
+    const { database } = window.previewContext as PreviewContext;
+    database.selectRows = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Try again');
+  await captureScreen('detail-loading');
 });
 
 test('long names', async ({ page, openApp, captureScreen }) => {
