@@ -17,6 +17,8 @@ export interface ThemeColors {
   placeholderText: string;
   accent: string;
   onAccent: string;
+  /** The accent, darkened where it needs that for a contrast of 4.5:1 on `fill`. */
+  linkText: string;
   dangerText: string;
   /** Two hexadecimal digits to append to a method colour. */
   methodTintAlpha: string;
@@ -35,6 +37,7 @@ export const DARK_COLORS: ThemeColors = {
   placeholderText: '#B9D0C7',
   accent: '#4FE0B5',
   onAccent: '#06281F',
+  linkText: '#4FE0B5',
   dangerText: '#FFB4AB',
   methodTintAlpha: '3D',
 };
@@ -52,6 +55,7 @@ export const LIGHT_COLORS: ThemeColors = {
   placeholderText: '#46695F',
   accent: '#067565',
   onAccent: '#FFFFFF',
+  linkText: '#066D5E',
   dangerText: '#B42318',
   methodTintAlpha: '4D',
 };

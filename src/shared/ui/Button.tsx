@@ -10,7 +10,7 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', label: 'onPrimary' },
   secondary: { background: 'fill', label: 'text' },
   danger: { background: 'overdue', label: 'onOverdue' },
-  link: { background: null, label: 'accent' },
+  link: { background: null, label: 'linkText' },
 } as const satisfies Record<string, { background: ColorName | null; label: ColorName }>;
 
 interface ButtonProps {

@@ -15,6 +15,7 @@ import { createSeededContext } from '../../../../test/createSeededContext';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { listDocumentFiles, readStoredState } from '../../../../test/storedState';
 import { listRestorePoints } from '../../../database/restorePointRepository';
+import { deletePhotoFiles } from '../../photoFiles';
 import { readRemainingSlots } from '../../premium/entitlement';
 import { deletePropagations } from '../../propagations/deletePropagations';
 import { discardRestorePoint } from '../restoreCopies';
@@ -87,6 +88,15 @@ it('creates no restore point for an empty collection', async () => {
   await restoreSeededBackup(context);
 
   expect(await listRestorePoints(context.database)).toEqual([]);
+});
+
+it('keeps a restored photo when an earlier deletion reaches its file afterwards', async () => {
+  const context = await createTestContext();
+  await restoreSeededBackup(context);
+
+  await deletePhotoFiles(context, ['photos/active-photo.jpg']);
+
+  expect(listDocumentFiles(context)).toContain('/documents/photos/active-photo.jpg');
 });
 
 describe('undoRestore', () => {
