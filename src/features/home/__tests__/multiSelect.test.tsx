@@ -106,7 +106,7 @@ describe('bulk actions', () => {
     await pressButton('Changed water');
 
     expect(screen.getByText(/^Nothing changed\. Skipped 1/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Undo', includeHiddenElements: true })).toBeNull();
   });
 
   it('advances the stages', async () => {

@@ -61,7 +61,7 @@ describe('Changed all', () => {
     await pressButton('Changed all');
 
     expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Undo', includeHiddenElements: true })).toBeNull();
   });
 });
 
