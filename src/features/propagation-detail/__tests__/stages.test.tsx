@@ -65,6 +65,16 @@ describe('advancing the stage', () => {
 
     expect(screen.getByLabelText(/^Current stage: Rooting/)).toBeOnTheScreen();
   });
+
+  it('ignores the second tap of a double tap, which lands on Undo', async () => {
+    await renderDetail();
+    await advanceToStage('Rooting');
+
+    fireEvent.press(screen.getByText('Undo', { includeHiddenElements: true }));
+    await flushUpdates();
+
+    expect(screen.getByLabelText(/^Current stage: Rooting/)).toBeOnTheScreen();
+  });
 });
 
 describe('Root Reveal', () => {
