@@ -33,3 +33,7 @@ export function listExportedPhotos(executor: SqlExecutor): Promise<ExportedPhoto
     LEFT JOIN plants ON plants.id = photos.plantId
     ORDER BY takenDate, takenAt, photos.rowid`);
 }
+
+export async function hasAnyPhoto(executor: SqlExecutor): Promise<boolean> {
+  return (await executor.selectCount('SELECT max(rowid) AS count FROM photos')) > 0;
+}

@@ -4,9 +4,6 @@ import { createTestContext } from '../createTestContext';
 import { INTERACTIONS, prepareInteraction, quitApp, type Step } from './interactions';
 import { interceptStatements, type Statement } from './interceptStatements';
 
-/** The Export screen shows this total. SQLite counts index entries, and reads no row. */
-const PHOTO_COUNT_SQL = 'SELECT count(*) AS count FROM photos';
-
 /** Returns the statements of the last step. */
 async function recordStatements(steps: readonly Step[], propagationCount: number) {
   const context = await createSeededContext();
@@ -49,9 +46,7 @@ describe.each(Object.entries(INTERACTIONS))('%s', (_name, steps) => {
   });
 
   it('scans neither photos nor waterLogs', async () => {
-    const planSteps = await explainStatements(
-      statementsFor500.filter(({ sql }) => sql !== PHOTO_COUNT_SQL),
-    );
+    const planSteps = await explainStatements(statementsFor500);
 
     expect(planSteps).not.toContainEqual(expect.stringMatching(/^SCAN (photos|waterLogs)\b/));
   });

@@ -13,7 +13,7 @@ export const exporting = {
   },
   photos: {
     title: 'Photos',
-    summary: 'ZIP file · $t(common.photoCount)',
+    summary: 'ZIP file · every photo',
     description: 'A folder for each cutting, with every photo named by its cutting and date.',
     action: 'Export photos',
     progressTitle: 'Packing your photos',

@@ -9,7 +9,7 @@ import { Button } from '../../../shared/ui/Button';
 import { Notice } from '../../../shared/ui/Notice';
 import { ProgressDialog } from '../../../shared/ui/overlays/ProgressDialog';
 
-export function PhotoExportCard({ photoCount }: { photoCount: number }): ReactNode {
+export function PhotoExportCard(): ReactNode {
   const { t } = useTranslation();
   const photoExport = useAbortableCommand(exportPhotos);
   const [notice, setNotice] = useState<{ message: string; isError?: boolean } | null>(null);
@@ -37,7 +37,7 @@ export function PhotoExportCard({ photoCount }: { photoCount: number }): ReactNo
     <ActionCard
       icon="image-multiple-outline"
       title={t('exporting.photos.title')}
-      status={t('exporting.photos.summary', { count: photoCount })}
+      status={t('exporting.photos.summary')}
       description={t('exporting.photos.description')}
     >
       {notice && <Notice {...notice} />}

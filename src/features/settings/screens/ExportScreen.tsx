@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readIsPremium } from '../../../commands/premium/entitlement';
-import { readCollectionSummary } from '../../../database/collectionRepository';
+import { hasAnyPhoto } from '../../../database/exportQueries';
+import { countPropagations } from '../../../database/propagationRepository';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
@@ -19,10 +20,10 @@ const SKELETON_HEIGHTS = [210, 190];
 interface ExportSummary {
   isPremium: boolean;
   propagationCount: number;
-  photoCount: number;
+  hasPhotos: boolean;
 }
 
-function ExportContent({ isPremium, propagationCount, photoCount }: ExportSummary): ReactNode {
+function ExportContent({ isPremium, propagationCount, hasPhotos }: ExportSummary): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
 
@@ -40,7 +41,7 @@ function ExportContent({ isPremium, propagationCount, photoCount }: ExportSummar
       </MessageState>
     );
   }
-  if (propagationCount === 0 && photoCount === 0) {
+  if (propagationCount === 0 && !hasPhotos) {
     return (
       <MessageState
         illustration={{ method: 'water', stage: 'cutting' }}
@@ -58,7 +59,7 @@ function ExportContent({ isPremium, propagationCount, photoCount }: ExportSummar
   return (
     <ScreenScrollView>
       <CsvExportCard propagationCount={propagationCount} />
-      <PhotoExportCard photoCount={photoCount} />
+      <PhotoExportCard />
       <Notice
         message={t('exporting.backupHint')}
         action={
@@ -77,7 +78,8 @@ export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const summaryQuery = useDatabaseQuery(['exportSummary'], async ({ database, clock }) => ({
     isPremium: await readIsPremium(database, clock),
-    ...(await readCollectionSummary(database)),
+    propagationCount: await countPropagations(database),
+    hasPhotos: await hasAnyPhoto(database),
   }));
   return (
     <Screen>
