@@ -82,7 +82,7 @@ export function assertInvariant(checkInvariant: (result: StepResult) => Promise<
   return fc.assert(property, {
     seed: SEED,
     numRuns: Math.ceil(COMMAND_COUNT / SEQUENCE_LENGTH),
-    unbiased: true,
+    plugins: [fc.unbiased()],
     endOnFailure: true,
   });
 }

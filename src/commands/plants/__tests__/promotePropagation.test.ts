@@ -4,7 +4,7 @@ import { createTestContext, type TestContext } from '../../../../test/createTest
 import { listStoredPhotoUris } from '../../../../test/plantFixtures';
 import { findPromotedPlant, listPlantSummaries } from '../../../database/plantRepository';
 import type { CalendarDate } from '../../../domain/calendarDate';
-import { deletePhotoFiles, getPhotoPath } from '../../photoFiles';
+import { getPhotoPath } from '../../photoFiles';
 import { deletePropagations } from '../../propagations/deletePropagations';
 import { promotePropagation } from '../promotePropagation';
 
@@ -70,7 +70,7 @@ it('keeps only the copy of the latest of 3 photos after the propagation is delet
 it('copies an earlier photo when the file of the latest is missing', async () => {
   await seedDatedPhoto('2027-03-02');
   const latestPhoto = await seedDatedPhoto('2027-03-08');
-  await deletePhotoFiles(context, [latestPhoto.localUri]);
+  await context.fileStorage.deletePath(getPhotoPath(context.fileStorage, latestPhoto.localUri));
 
   await promotePropagation(context, propagationId);
 
@@ -79,7 +79,7 @@ it('copies an earlier photo when the file of the latest is missing', async () =>
 
 it('creates the plant without a photo when every file is missing', async () => {
   const photo = await seedDatedPhoto('2027-03-08');
-  await deletePhotoFiles(context, [photo.localUri]);
+  await context.fileStorage.deletePath(getPhotoPath(context.fileStorage, photo.localUri));
 
   expect(await promotePropagation(context, propagationId)).toMatchObject({ photoId: null });
 });
