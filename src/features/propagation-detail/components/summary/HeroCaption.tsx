@@ -59,9 +59,11 @@ export function HeroCaption({ propagation, layout }: HeroCaptionProps): ReactNod
           >
             {nickname}
           </AppText>
-          <AppText color="onPicture" isItalic>
-            {species}
-          </AppText>
+          {species !== nickname && (
+            <AppText color="onPicture" isItalic>
+              {species}
+            </AppText>
+          )}
         </View>
       </View>
     </View>
